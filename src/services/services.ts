@@ -1,0 +1,30 @@
+import type {
+  AppLifecycle,
+  Haptics,
+  Network,
+  OwnerAuthenticator,
+  PhoneBattery,
+  SystemSettings,
+  UncaughtErrors,
+  WakeLock,
+} from './phone';
+import type { BluetoothAdapter } from './scooter/bluetoothAdapter';
+import type { ScooterLink } from './scooter/scooterLink';
+import type { EnumerableKeyValueStorage, KeyValueStorage } from './storage/keyValueStorage';
+
+/** Everything that the app needs from its environment. An entry point passes it to `App`. */
+export interface Services {
+  appVersion: string;
+  appLifecycle: AppLifecycle;
+  bluetoothAdapter: BluetoothAdapter;
+  haptics: Haptics;
+  keyValueStorage: EnumerableKeyValueStorage;
+  network: Network;
+  ownerAuthenticator: OwnerAuthenticator;
+  phoneBattery: PhoneBattery;
+  scooterLink: ScooterLink;
+  secureStorage: KeyValueStorage;
+  systemSettings: SystemSettings;
+  uncaughtErrors: UncaughtErrors;
+  wakeLock: WakeLock;
+}
