@@ -1,7 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 // These packages ship only ES modules, so Babel must transform them for Jest.
-const ES_MODULE_PACKAGES = ['d3-[a-z]+', 'internmap'];
+const ES_MODULE_PACKAGES = ['@noble/hashes', 'd3-[a-z]+', 'internmap'];
 
 function createProject(platform, testMatch) {
   return {
