@@ -1,0 +1,69 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { AppStorage } from '../services/storage/appStorage';
+import type { DeviceInfo, Scooter } from '../types/scooter';
+
+export interface SavedScootersState {
+  /** The most recently connected scooter comes first. */
+  scooters: Scooter[];
+  /** `defaultNickname` applies only to a scooter that is not saved yet. */
+  recordConnection(id: string, deviceInfo: DeviceInfo, defaultNickname: string): void;
+  /** Rejects, and changes nothing, when storage fails. */
+  renameScooter(id: string, nickname: string): Promise<void>;
+  /** Rejects, and keeps the scooter in the list, when storage fails. */
+  deleteScooter(id: string): Promise<void>;
+}
+
+export type SavedScootersStore = StoreApi<SavedScootersState>;
+
+async function readScooters(storage: AppStorage): Promise<Scooter[]> {
+  const ids = await storage.listScooterIds().catch(() => []);
+  const records = await Promise.all(
+    ids.map((id) => storage.scooters.readRecord(id).catch(() => null)),
+  );
+  return records
+    .filter((record) => record !== null)
+    .sort((first, second) => second.lastConnectedAt - first.lastConnectedAt);
+}
+
+export async function createSavedScootersStore(storage: AppStorage): Promise<SavedScootersStore> {
+  const storedScooters = await readScooters(storage);
+
+  return createStore<SavedScootersState>((set, get) => {
+    const findScooter = (id: string): Scooter | undefined =>
+      get().scooters.find((scooter) => scooter.id === id);
+    const getOtherScooters = (id: string): Scooter[] =>
+      get().scooters.filter((scooter) => scooter.id !== id);
+
+    return {
+      scooters: storedScooters,
+
+      recordConnection(id, deviceInfo, defaultNickname) {
+        const nickname = findScooter(id)?.nickname ?? defaultNickname;
+        const scooter = { ...deviceInfo, id, nickname, lastConnectedAt: Date.now() };
+        set({ scooters: [scooter, ...getOtherScooters(id)] });
+        storage.scooters.writeRecord(id, scooter).catch(storage.reportFailure);
+      },
+
+      async renameScooter(id, nickname) {
+        const savedScooter = findScooter(id);
+        if (!savedScooter) return;
+        await storage.scooters.writeRecord(id, { ...savedScooter, nickname });
+        set(({ scooters }) => ({
+          scooters: scooters.map((scooter) =>
+            scooter.id === id ? { ...scooter, nickname } : scooter,
+          ),
+        }));
+      },
+
+      // `authAttempts` stays, so that forgetting a scooter does not end its lockout.
+      async deleteScooter(id) {
+        const { codes, codeChangeMarkers, rideSettings, lockStates } = storage;
+        const dependentRecords = [codes, codeChangeMarkers, rideSettings, lockStates];
+        await Promise.all(dependentRecords.map((records) => records.deleteRecord(id)));
+        await storage.scooters.deleteRecord(id);
+        set({ scooters: getOtherScooters(id) });
+      },
+    };
+  });
+}
