@@ -1,0 +1,82 @@
+import type { Device } from 'react-native-ble-plx';
+
+import { BleConnection } from './bleConnection';
+import { getBleManager } from './bleManager';
+import { assertBluetoothReady, toLinkError } from './linkErrors';
+import type { BluetoothAdapter } from '../../services/scooter/bluetoothAdapter';
+import {
+  type ConnectOptions,
+  LinkError,
+  type ScooterLink,
+} from '../../services/scooter/scooterLink';
+
+const REQUESTED_MTU = 247;
+
+/** Settles like `operation`, but rejects as soon as `signal` aborts. */
+function rejectOnAbort<T>(operation: Promise<T>, signal: AbortSignal): Promise<T> {
+  return new Promise((resolve, reject) => {
+    function handleAbort(): void {
+      reject(new LinkError('connectionFailed', 'The connection attempt was aborted'));
+    }
+
+    if (signal.aborted) handleAbort();
+    signal.addEventListener('abort', handleAbort);
+    void operation
+      .then(resolve, reject)
+      .then(() => signal.removeEventListener('abort', handleAbort));
+  });
+}
+
+async function prepareDevice(device: Device, signal: AbortSignal): Promise<Device> {
+  await rejectOnAbort(device.discoverAllServicesAndCharacteristics(), signal);
+  // `device.mtu` is a snapshot from before the negotiation; the returned device has the result.
+  return rejectOnAbort(device.requestMTU(REQUESTED_MTU), signal);
+}
+
+/** Calls `onOpen` with the connection, and settles when the library has released the scooter. */
+async function runConnection(
+  scooterId: string,
+  options: ConnectOptions,
+  onOpen: (connection: BleConnection) => void,
+): Promise<void> {
+  const { signal } = options;
+  const manager = getBleManager();
+  let isConnectPending = true;
+  try {
+    const nativeConnect = manager.connectToDevice(scooterId).finally(() => {
+      isConnectPending = false;
+    });
+    const device = await prepareDevice(await rejectOnAbort(nativeConnect, signal), signal);
+    if (signal.aborted) return;
+    const connection = new BleConnection(device, options);
+    onOpen(connection);
+    await connection.closed;
+  } finally {
+    // On Android, `connectToDevice` reaches the native module one round trip late, so an early
+    // cancel misses it. The call rejects when there is nothing to cancel.
+    do {
+      await manager.cancelDeviceConnection(scooterId).catch(() => {});
+    } while (isConnectPending);
+  }
+}
+
+export function createBleConnector(adapter: BluetoothAdapter): Pick<ScooterLink, 'connect'> {
+  // The library cancels by device ID, so a late cancel would end the next attempt.
+  const releaseByScooterId = new Map<string, Promise<void>>();
+
+  return {
+    connect(scooterId, options) {
+      const connection = new Promise<BleConnection>((resolve, reject) => {
+        const release = Promise.resolve(releaseByScooterId.get(scooterId))
+          // Android reports a missing permission or a disabled radio as a generic failure.
+          .then(() => assertBluetoothReady(adapter))
+          .then(async () => {
+            if (!options.signal.aborted) await runConnection(scooterId, options, resolve);
+          })
+          .catch((error) => reject(toLinkError(error, 'connectionFailed')));
+        releaseByScooterId.set(scooterId, release);
+      });
+      return rejectOnAbort(connection, options.signal);
+    },
+  };
+}
