@@ -12,6 +12,7 @@ import {
 import type { FakeScooter } from './fakeScooter/FakeScooter';
 import { createFakeScooterLink } from './fakeScooterLink';
 import { createFakeStorage } from './fakeStorage';
+import { createFakeServerServices } from './firmware/fakeServerServices';
 import type { Services } from '../src/services/services';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -20,6 +21,7 @@ export type FakeServices = ReturnType<typeof createFakeServices>;
 export function createFakeServices({ scooters = [] }: { scooters?: readonly FakeScooter[] } = {}) {
   const bluetoothAdapter = createFakeBluetoothAdapter();
   return {
+    ...createFakeServerServices(),
     appVersion: '1.0.0',
     appLifecycle: createFakeAppLifecycle(),
     bluetoothAdapter,

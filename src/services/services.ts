@@ -1,3 +1,5 @@
+import type { ApiClient } from './api/apiClient';
+import type { FirmwareFiles } from './firmware/firmwareFiles';
 import type {
   AppLifecycle,
   Haptics,
@@ -14,9 +16,11 @@ import type { EnumerableKeyValueStorage, KeyValueStorage } from './storage/keyVa
 
 /** Everything that the app needs from its environment. An entry point passes it to `App`. */
 export interface Services {
+  apiClient: ApiClient;
   appVersion: string;
   appLifecycle: AppLifecycle;
   bluetoothAdapter: BluetoothAdapter;
+  firmwareFiles: FirmwareFiles;
   haptics: Haptics;
   keyValueStorage: EnumerableKeyValueStorage;
   network: Network;
