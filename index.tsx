@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+
+import { App } from './src/App';
+import { createNativeServices } from './src/platform/nativeServices';
+
+const services = createNativeServices();
+
+function Root(): ReactElement {
+  return <App services={services} />;
+}
+
+registerRootComponent(Root);
