@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './Text';
+import { type Measurement, toSpokenText } from '../../i18n/measurement';
+import { spacing, type TextVariant } from '../../theme';
+
+interface MeasurementTextProps {
+  measurement: Measurement;
+  variant?: TextVariant;
+  unitVariant?: TextVariant;
+  isMuted?: boolean;
+}
+
+/** A large value and its small unit on one baseline. */
+export function MeasurementText({
+  measurement,
+  variant = 'title',
+  unitVariant = 'caption',
+  isMuted = false,
+}: MeasurementTextProps): ReactElement {
+  return (
+    <View accessible aria-label={toSpokenText(measurement)} style={styles.row}>
+      <Text variant={variant} color={isMuted ? 'foregroundMuted' : 'foreground'} isTabular>
+        {measurement.value}
+      </Text>
+      <Text variant={unitVariant} color={isMuted ? 'foregroundMuted' : 'foregroundSecondary'}>
+        {measurement.unit}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+});

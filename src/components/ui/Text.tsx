@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+
+import { useTheme } from '../../hooks/useTheme';
+import { type ColorToken, type TextVariant, typography } from '../../theme';
+
+/** Large text scales less than body text, as in the system's own type scales. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  hero: 1,
+  display: 1.3,
+  largeTitle: 1.4,
+  title: 1.6,
+};
+const DEFAULT_MAX_FONT_SCALE = 2;
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorToken;
+  align?: 'left' | 'center' | 'right';
+  /** Gives all digits the same width, so that a live value does not shift. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'foreground',
+  align,
+  isTabular = false,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,8 @@
+import { useContext } from 'react';
+
+import { LocaleContext } from '../contexts/LocaleContext';
+import type { Translations } from '../i18n/locales/en';
+
+export function useTranslations(): Translations {
+  return useContext(LocaleContext).translations;
+}

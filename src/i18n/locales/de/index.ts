@@ -1,0 +1,6 @@
+import type { Translations } from '../en';
+import { common } from './common';
+
+export const de: Translations = {
+  common,
+};
