@@ -1,0 +1,20 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+/** Runs with different ports share no export or result directory, so they can run at once. */
+export const E2E_PORT = Number(process.env.E2E_PORT ?? 8090);
+export const BASE_URL = `http://127.0.0.1:${E2E_PORT}`;
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromiumPath(): string {
+  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const candidatePaths = CHROMIUM_COMMANDS.flatMap((command) =>
+    PATH.split(path.delimiter).map((directory) => path.join(directory, command)),
+  );
+  const executablePath = CHROMIUM_PATH ?? candidatePaths.find(existsSync);
+  if (!executablePath) {
+    throw new Error(`PATH contains none of ${CHROMIUM_COMMANDS.join(', ')}: set CHROMIUM_PATH`);
+  }
+  return executablePath;
+}
