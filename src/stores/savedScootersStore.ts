@@ -34,6 +34,12 @@ export async function createSavedScootersStore(storage: AppStorage): Promise<Sav
       get().scooters.find((scooter) => scooter.id === id);
     const getOtherScooters = (id: string): Scooter[] =>
       get().scooters.filter((scooter) => scooter.id !== id);
+    const setNickname = (id: string, nickname: string): void =>
+      set(({ scooters }) => ({
+        scooters: scooters.map((scooter) =>
+          scooter.id === id ? { ...scooter, nickname } : scooter,
+        ),
+      }));
 
     return {
       scooters: storedScooters,
@@ -48,12 +54,14 @@ export async function createSavedScootersStore(storage: AppStorage): Promise<Sav
       async renameScooter(id, nickname) {
         const savedScooter = findScooter(id);
         if (!savedScooter) return;
-        await storage.scooters.writeRecord(id, { ...savedScooter, nickname });
-        set(({ scooters }) => ({
-          scooters: scooters.map((scooter) =>
-            scooter.id === id ? { ...scooter, nickname } : scooter,
-          ),
-        }));
+        // The state changes first, so that a concurrent `recordConnection` stores the new nickname.
+        setNickname(id, nickname);
+        try {
+          await storage.scooters.writeRecord(id, { ...savedScooter, nickname });
+        } catch (error) {
+          setNickname(id, savedScooter.nickname);
+          throw error;
+        }
       },
 
       // `authAttempts` stays, so that forgetting a scooter does not end its lockout.

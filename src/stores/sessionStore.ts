@@ -4,13 +4,15 @@ import { MODEL_NAMES } from '../services/scooter/models';
 import type { NearbyScooter } from '../services/scooter/scooterScan';
 import { ScooterSession, type SessionDependencies } from '../services/scooter/scooterSession';
 import type { ConnectionState } from '../services/scooter/sessionState';
-import type { Scooter } from '../types/scooter';
+import type { ModelCode, Scooter } from '../types/scooter';
 import type { Unsubscribe } from '../types/subscription';
 import type { BluetoothStore } from './bluetoothStore';
 import type { SavedScootersStore } from './savedScootersStore';
 
 export interface SessionSelection {
   session: ScooterSession | null;
+  /** The model of the scooter that `session` belongs to. */
+  modelCode: ModelCode | null;
   /** True from a tap on a scan result until the first login. Scooter screens stay closed. */
   isProvisional: boolean;
   /** Makes one attempt and resolves to its outcome. */
@@ -33,13 +35,19 @@ export function createSessionStore(
 ): SessionStore {
   return createStore<SessionSelection>((set, get) => {
     let subscriptions: Unsubscribe[] = [];
+    /** Whether the provisional session replaced another one, which a cancelled login restores. */
+    let hasReplacedSession = false;
 
     function disposeSession(): void {
       get().session?.dispose();
       for (const unsubscribe of subscriptions) unsubscribe();
     }
 
-    function openSession(id: string, nickname: string, isProvisional: boolean): ScooterSession {
+    function openSession(
+      { id, modelCode, nickname }: Pick<Scooter, 'id' | 'modelCode' | 'nickname'>,
+      isProvisional: boolean,
+    ): ScooterSession {
+      if (!get().isProvisional) hasReplacedSession = get().session !== null;
       disposeSession();
       const session = new ScooterSession(id, dependencies);
       const updateBluetoothAvailability = (): void =>
@@ -55,7 +63,7 @@ export function createSessionStore(
         }),
       ];
       updateBluetoothAvailability();
-      set({ session, isProvisional });
+      set({ session, modelCode, isProvisional });
       return session;
     }
 
@@ -66,11 +74,12 @@ export function createSessionStore(
 
     return {
       session: null,
+      modelCode: null,
       isProvisional: false,
 
       async selectNearbyScooter({ id, modelCode, serial }) {
         const nickname = `${MODEL_NAMES[modelCode]} ${serial}`;
-        const session = findSession(id) ?? openSession(id, nickname, true);
+        const session = findSession(id) ?? openSession({ id, modelCode, nickname }, true);
         // A reconnection that is under way gives way to this attempt.
         if (!session.getConnection()) session.disconnect();
         await session.connectOnce();
@@ -81,8 +90,8 @@ export function createSessionStore(
         return connection;
       },
 
-      selectSavedScooter({ id, nickname }) {
-        (findSession(id) ?? openSession(id, nickname, false)).reconnect();
+      selectSavedScooter(scooter) {
+        (findSession(scooter.id) ?? openSession(scooter, false)).reconnect();
       },
 
       async restoreLastSession() {
@@ -97,7 +106,7 @@ export function createSessionStore(
         const { session, isProvisional, closeSession, restoreLastSession } = get();
         if (isProvisional) {
           closeSession();
-          void restoreLastSession();
+          if (hasReplacedSession) void restoreLastSession();
         } else if (session?.store.getState().connection.status === 'codeRequired') {
           session.disconnect();
         }
@@ -105,7 +114,7 @@ export function createSessionStore(
 
       closeSession() {
         disposeSession();
-        set({ session: null, isProvisional: false });
+        set({ session: null, modelCode: null, isProvisional: false });
       },
     };
   });

@@ -7,9 +7,20 @@ const PAIRING_TIMEOUT_MS = 30_000;
 const MIN_MTU = 185;
 const PROTOCOL_VERSION = 1;
 
-/** Only `connectionFailed` can go away without the rider's help. */
-export type ConnectFailure =
-  'connectionFailed' | 'mtuTooSmall' | 'pairingDeclined' | 'pairingTimeout' | 'unsupportedProtocol';
+const CONNECT_FAILURES = [
+  'connectionFailed',
+  'mtuTooSmall',
+  'pairingDeclined',
+  'pairingTimeout',
+  'unsupportedProtocol',
+] as const;
+
+/** Only `connectionFailed` is retried automatically. */
+export type ConnectFailure = (typeof CONNECT_FAILURES)[number];
+
+export function isConnectFailure(reason: string): reason is ConnectFailure {
+  return CONNECT_FAILURES.some((failure) => failure === reason);
+}
 
 export type OpenConnectionResult =
   { ok: true; connection: ScooterConnection } | { ok: false; failure: ConnectFailure };

@@ -1,0 +1,1 @@
+export { CodeEntryScreen as default } from '../src/screens/CodeEntryScreen';

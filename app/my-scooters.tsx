@@ -1,0 +1,1 @@
+export { MyScootersScreen as default } from '../src/screens/MyScootersScreen';

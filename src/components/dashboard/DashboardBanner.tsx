@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useSession, useSessionState } from '../../hooks/useSession';
+import { useTranslations } from '../../hooks/useTranslations';
+import { selectIsLive } from '../../services/scooter/sessionState';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
+import { Banner } from '../ui';
+
+/** Shows only the most urgent banner, so that speed and battery stay visible. */
+export function DashboardBanner(): ReactElement | null {
+  const { dashboard, connection, common } = useTranslations();
+  const session = useSession();
+  const isLive = useSessionState(selectIsLive);
+  const recoveredCode = useSessionState((state) => state.recoveredCode);
+  const usesFactoryCode = useSessionState((state) => state.usesFactoryCode);
+
+  if (!isLive) return <ConnectionBanner />;
+  if (recoveredCode) {
+    return (
+      <Banner
+        tone={recoveredCode === 'new' ? 'success' : 'warning'}
+        icon="key-outline"
+        {...connection.recoveredCode[recoveredCode]}
+        action={{ label: common.close, onPress: () => session?.dismissRecoveredCode() }}
+      />
+    );
+  }
+  if (usesFactoryCode) {
+    return (
+      <Banner
+        tone="warning"
+        icon="key-outline"
+        title={dashboard.factoryCodeTitle}
+        message={dashboard.factoryCodeMessage}
+        onPress={() => router.navigate('/change-code')}
+      />
+    );
+  }
+  return null;
+}

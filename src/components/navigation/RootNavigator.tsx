@@ -1,0 +1,46 @@
+import { router, Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useStores } from '../../hooks/useAppContext';
+import { useActiveScooter, useSessionState } from '../../hooks/useSession';
+import { useStorageFailureToast } from '../../hooks/useStorageFailureToast';
+import { useTheme } from '../../hooks/useTheme';
+import { isPremium } from '../../services/scooter/models';
+import { selectIsPermissionMissing } from '../../stores/bluetoothStore';
+
+/** Declares who may open each route. The guards also apply to deep links. */
+export function RootNavigator(): ReactElement {
+  const { colors, scheme } = useTheme();
+  const scooter = useActiveScooter();
+  const hasPermission = !useStore(useStores().bluetoothStore, selectIsPermissionMissing);
+  const isCodeRequired = useSessionState((state) => state.connection.status === 'codeRequired');
+
+  useStorageFailureToast();
+  useEffect(() => {
+    if (isCodeRequired) router.navigate('/code-entry');
+  }, [isCodeRequired]);
+
+  return (
+    <>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      >
+        <Stack.Screen name="index" />
+        <Stack.Screen name="scan" />
+        <Stack.Screen name="my-scooters" />
+        <Stack.Protected guard={isCodeRequired}>
+          <Stack.Screen name="code-entry" />
+        </Stack.Protected>
+        <Stack.Protected guard={hasPermission}>
+          <Stack.Protected guard={scooter !== null}></Stack.Protected>
+          <Stack.Protected
+            guard={scooter !== null && isPremium(scooter.modelCode)}
+          ></Stack.Protected>
+        </Stack.Protected>
+      </Stack>
+    </>
+  );
+}

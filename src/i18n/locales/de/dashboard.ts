@@ -1,0 +1,30 @@
+import type { Translations } from '../en';
+
+export const dashboard: Translations['dashboard'] = {
+  switchScooter: (summary) => `${summary}, Roller wechseln`,
+  openRides: 'Fahrten',
+  openSettings: 'Einstellungen',
+  speed: 'Geschwindigkeit',
+  speedLimit: (speed) => `Limit ${speed}`,
+  battery: 'Akku',
+  tiles: {
+    powerW: 'Leistung',
+    currentA: 'Strom',
+    voltageV: 'Spannung',
+    boardTempC: 'Controller',
+    tripKm: 'Heute',
+    totalKm: 'Gesamt',
+  },
+  tooHot: 'zu heiß',
+  outdated: 'nicht aktuell',
+  zeroStart: 'Zero-Start',
+  lock: 'Sperren',
+  unlock: 'Entsperren',
+  locked: 'Gesperrt',
+  unlocked: 'Entsperrt',
+  factoryCodeTitle: 'Ändere deinen Code',
+  factoryCodeMessage: 'Den Werkscode kennt jeder.',
+  confirmLockTitle: 'Im Rollen sperren?',
+  confirmLockMessage: (speed) => `Der Roller fährt ${speed}.\nSteig ab, bevor du ihn sperrst.`,
+  confirmLock: 'Roller sperren',
+};

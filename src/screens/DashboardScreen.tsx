@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { BatteryCard } from '../components/dashboard/BatteryCard';
+import { DashboardBanner } from '../components/dashboard/DashboardBanner';
+import { DashboardEffects } from '../components/dashboard/DashboardEffects';
+import { DashboardHeader } from '../components/dashboard/DashboardHeader';
+import { LockButton } from '../components/dashboard/LockButton';
+import { SpeedGauge } from '../components/dashboard/SpeedGauge';
+import { TelemetryTiles } from '../components/dashboard/TelemetryTiles';
+import { Screen } from '../components/ui';
+import { spacing } from '../theme';
+import type { Scooter } from '../types/scooter';
+
+/** Below this window height, divided by the font scale, a banner on top could hide the battery. */
+const MIN_HEIGHT_FOR_TOP_BANNER = 640;
+
+export function DashboardScreen({ scooter }: { scooter: Scooter }): ReactElement {
+  const { width, height, fontScale } = useWindowDimensions();
+  const header = <DashboardHeader nickname={scooter.nickname} />;
+  const gauge = <SpeedGauge maxSpeedKmh={scooter.maxSpeedRange.max} />;
+  const battery = <BatteryCard />;
+
+  if (width > height) {
+    return (
+      <Screen isScrollable={false} isFullWidth>
+        <DashboardEffects />
+        <View style={styles.columns}>
+          <View style={styles.column}>
+            {header}
+            {gauge}
+          </View>
+          <View style={[styles.column, styles.valuesColumn]}>
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.values}>
+              {battery}
+              <DashboardBanner />
+              <TelemetryTiles />
+            </ScrollView>
+            <LockButton size="regular" />
+          </View>
+        </View>
+      </Screen>
+    );
+  }
+
+  const isBannerOnTop = height / fontScale >= MIN_HEIGHT_FOR_TOP_BANNER;
+  return (
+    <Screen isScrollable={false} footer={<LockButton size="large" />}>
+      <DashboardEffects />
+      {header}
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.values}>
+        {isBannerOnTop && <DashboardBanner />}
+        {gauge}
+        {battery}
+        {!isBannerOnTop && <DashboardBanner />}
+        <TelemetryTiles />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row', gap: spacing.lg },
+  column: { flex: 1, gap: spacing.sm },
+  valuesColumn: { paddingTop: spacing.md },
+  values: { flexGrow: 1, gap: spacing.sm },
+});

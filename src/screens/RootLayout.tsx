@@ -1,0 +1,40 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { RootNavigator } from '../components/navigation/RootNavigator';
+import { ToastHost } from '../components/ui';
+import { LocaleProvider } from '../contexts/LocaleContext';
+import { ThemeProvider } from '../contexts/ThemeContext';
+import { usePreferences } from '../hooks/usePreferences';
+import { fontAssets } from '../theme';
+
+export function RootLayout(): ReactElement | null {
+  const { theme, language, distanceUnit, temperatureUnit } = usePreferences().preferences;
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const isReady = areFontsLoaded || fontError !== null;
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider preference={theme}>
+        <LocaleProvider
+          language={language}
+          distanceUnit={distanceUnit}
+          temperatureUnit={temperatureUnit}
+        >
+          <BottomSheetModalProvider>
+            <RootNavigator />
+          </BottomSheetModalProvider>
+          <ToastHost />
+        </LocaleProvider>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}
