@@ -1,4 +1,4 @@
-"""The HTTP API's routes, limits and error responses. Needs no settings."""
+"""The HTTP API's routes and error responses. Needs no settings."""
 
 from importlib.metadata import version
 
@@ -12,8 +12,6 @@ from voltdeck_server.crashes import routes as crash_routes
 from voltdeck_server.database import DatabaseUnavailableError
 from voltdeck_server.firmware import routes as firmware_routes
 from voltdeck_server.schemas import DatabaseUnavailable
-
-MAX_REQUEST_BODY_BYTES = 32 * 1024
 
 
 async def handle_database_unavailable(_request: Request, _error: Exception) -> JSONResponse:
@@ -36,7 +34,6 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         summary="Firmware releases and anonymous crash reports.",
         version=version("voltdeck-server"),
         lifespan=lifespan,
-        max_body_size=MAX_REQUEST_BODY_BYTES,
         exception_handlers={
             DatabaseUnavailableError: handle_database_unavailable,
             RequestValidationError: handle_invalid_request,

@@ -94,12 +94,19 @@ class MonitoredDatabase(Database):
 
     def __init__(self, url: URL) -> None:
         super().__init__(url)
+        # The pool lets new requests overtake waiting ones, which then time out under load.
+        # A semaphore admits them in order of arrival.
+        self._connection_semaphore = asyncio.Semaphore(POOL_SIZE)
         self._outage_messages: set[str] = set()
 
     @asynccontextmanager
     async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
         try:
-            async with limit_transaction_duration(), super().begin_transaction() as session:
+            async with (
+                limit_transaction_duration(),
+                self._connection_semaphore,
+                super().begin_transaction() as session,
+            ):
                 yield session
         except DatabaseUnavailableError as error:
             if str(error) not in self._outage_messages:

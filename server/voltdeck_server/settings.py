@@ -30,6 +30,10 @@ def parse_database_url(value: str) -> URL:
     return url.set(drivername="postgresql")
 
 
+def parse_directory(value: str) -> Path:
+    return Path(value.strip()).expanduser()
+
+
 def validate_base_url(url: HttpUrl) -> HttpUrl:
     if url.username or url.password or url.query is not None or url.fragment is not None:
         raise ValueError("expected a URL without credentials, query or fragment")
@@ -52,7 +56,7 @@ class DatabaseSettings(BaseSettings):
 
 
 class Settings(DatabaseSettings):
-    firmware_directory: Annotated[Path, AfterValidator(Path.expanduser)]
+    firmware_directory: Annotated[Path, PlainValidator(parse_directory)]
     public_base_url: Annotated[HttpUrl, AfterValidator(validate_base_url)] | None = None
     release_cache_ttl_seconds: Annotated[float, Field(ge=0, allow_inf_nan=False)] = 2
 

@@ -5,12 +5,15 @@ from voltdeck_server.crashes.service import record_crash
 from voltdeck_server.dependencies import DatabaseDependency
 from voltdeck_server.schemas import DATABASE_UNAVAILABLE_RESPONSES
 
+MAX_REQUEST_BODY_BYTES = 32 * 1024
+
 router = APIRouter(tags=["crashes"], responses=DATABASE_UNAVAILABLE_RESPONSES)
 
 
 @router.post(
     "/crash",
     operation_id="reportCrash",
+    max_body_size=MAX_REQUEST_BODY_BYTES,
     status_code=status.HTTP_204_NO_CONTENT,
     response_class=Response,
     response_description="The report was recorded.",

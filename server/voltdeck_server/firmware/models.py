@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import DateTime, String, Text, func
+from sqlalchemy import DateTime, Index, String, Text, func
 from sqlalchemy.orm import Mapped, composite, mapped_column
 
 from voltdeck_server.database import Base
@@ -11,8 +11,17 @@ class Release(Base):
     """A published release. A withdrawn one keeps its row, so its version is never reused."""
 
     __tablename__ = "firmware_releases"
+    __table_args__ = (
+        Index(
+            "ix_firmware_releases_not_withdrawn",
+            "model_code",
+            "version_major",
+            "version_minor",
+            "version_patch",
+            postgresql_where="withdrawn_at IS NULL",
+        ),
+    )
 
-    # The primary key's index also serves the query for a model's highest version.
     model_code: Mapped[str] = mapped_column(Text, primary_key=True)
     version_major: Mapped[int] = mapped_column(primary_key=True)
     version_minor: Mapped[int] = mapped_column(primary_key=True)

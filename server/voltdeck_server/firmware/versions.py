@@ -22,7 +22,7 @@ class Version:
 
 def parse_version(text: str) -> Version:
     """Parse MAJOR.MINOR.PATCH, ignoring surrounding whitespace and a "v" prefix."""
-    match = re.fullmatch(VERSION_PATTERN, text.strip().lower().removeprefix("v"))
+    match = re.fullmatch(VERSION_PATTERN, text.strip().lower().removeprefix("v").lstrip())
     if match is None:
         raise VoltdeckError(
             f"Invalid version {text!r}: expected MAJOR.MINOR.PATCH such as 2.4.1, "

@@ -20,6 +20,12 @@ def upgrade() -> None:
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("withdrawn_at", sa.DateTime(timezone=True)),
     )
+    op.create_index(
+        "ix_firmware_releases_not_withdrawn",
+        "firmware_releases",
+        ["model_code", "version_major", "version_minor", "version_patch"],
+        postgresql_where="withdrawn_at IS NULL",
+    )
     op.create_table(
         "crash_reports",
         sa.Column("fingerprint", sa.LargeBinary, primary_key=True),
