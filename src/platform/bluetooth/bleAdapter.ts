@@ -1,4 +1,4 @@
-import { AppState, type Permission, PermissionsAndroid, Platform } from 'react-native';
+import { type Permission, PermissionsAndroid, Platform } from 'react-native';
 import { State } from 'react-native-ble-plx';
 
 import { getBleManager } from './bleManager';
@@ -58,14 +58,8 @@ export function createBleAdapter(): BluetoothAdapter {
     },
 
     subscribe(onChange) {
-      const subscriptions = [
-        getBleManager().onStateChange(() => onChange()),
-        // Android has no event for a permission that is granted in the system settings.
-        AppState.addEventListener('change', (state) => {
-          if (state === 'active') onChange();
-        }),
-      ];
-      return () => subscriptions.forEach((subscription) => subscription.remove());
+      const subscription = getBleManager().onStateChange(() => onChange());
+      return () => subscription.remove();
     },
   };
 }
