@@ -60,7 +60,7 @@ export default defineConfig<PhoneOptions>({
   webServer: [
     {
       command: [
-        `npx expo export dev --platform web --output-dir ${EXPORT_DIRECTORY}`,
+        `npx expo export --platform web --output-dir ${EXPORT_DIRECTORY} dev`,
         `npx serve dev/${EXPORT_DIRECTORY} --single --no-clipboard --no-compression --listen tcp://127.0.0.1:${E2E_PORT}`,
       ].join(' && '),
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NO_UPDATE_CHECK: '1' },
