@@ -35,10 +35,17 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="code-entry" />
         </Stack.Protected>
         <Stack.Protected guard={hasPermission}>
-          <Stack.Protected guard={scooter !== null}></Stack.Protected>
-          <Stack.Protected
-            guard={scooter !== null && isPremium(scooter.modelCode)}
-          ></Stack.Protected>
+          <Stack.Screen name="settings" />
+          <Stack.Screen name="display" />
+          <Stack.Screen name="about" />
+          <Stack.Screen name="privacy" />
+          <Stack.Screen name="licenses" />
+          <Stack.Protected guard={scooter !== null}>
+            <Stack.Screen name="change-code" />
+          </Stack.Protected>
+          <Stack.Protected guard={scooter !== null && isPremium(scooter.modelCode)}>
+            <Stack.Screen name="ride-tuning" />
+          </Stack.Protected>
         </Stack.Protected>
       </Stack>
     </>

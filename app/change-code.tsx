@@ -1,0 +1,1 @@
+export { ChangeCodeScreen as default } from '../src/screens/ChangeCodeScreen';

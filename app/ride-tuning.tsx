@@ -1,0 +1,1 @@
+export { RideTuningScreen as default } from '../src/screens/RideTuningScreen';

@@ -1,0 +1,15 @@
+export const display = {
+  title: 'Display and units',
+  preview: 'Preview',
+  speed: 'Speed',
+  controller: 'Controller',
+  theme: 'Theme',
+  themes: { system: 'System', dark: 'Dark', light: 'Light' },
+  language: 'Language',
+  languages: { system: 'System', en: 'English', de: 'Deutsch' },
+  distance: 'Distance',
+  distanceUnit: 'Speed and distance',
+  distanceUnits: { km: 'Kilometres', mi: 'Miles' },
+  temperatureUnit: 'Temperature',
+  temperatureUnits: { celsius: 'Celsius', fahrenheit: 'Fahrenheit' },
+};

@@ -1,0 +1,89 @@
+import { createRef, type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
+
+import { LockoutBanner } from '../components/connection/LockoutBanner';
+import { ConnectionNotice } from '../components/settings/ConnectionNotice';
+import { Banner, Button, CodeInput, navigateBack, Screen, showToast, Text } from '../components/ui';
+import { type CodeField, useCodeChangeForm } from '../hooks/useCodeChangeForm';
+import { useLockoutRemainingMs } from '../hooks/useLockoutRemainingMs';
+import { useSessionState } from '../hooks/useSession';
+import { useTranslations } from '../hooks/useTranslations';
+import { validateCodeChange } from '../services/scooter/accessCode';
+import { selectIsLive } from '../services/scooter/sessionState';
+import { spacing } from '../theme';
+
+const FIELDS: CodeField[] = ['currentCode', 'newCode', 'repeatedCode'];
+
+export function ChangeCodeScreen(): ReactElement {
+  const { changeCode, connection } = useTranslations();
+  const isLive = useSessionState(selectIsLive);
+  const recoveredCode = useSessionState((state) => state.recoveredCode);
+  const lockoutRemainingMs = useLockoutRemainingMs();
+  const { values, status, setValue, getErrorMessage, submitForm } = useCodeChangeForm();
+  const [inputRefs] = useState(() => FIELDS.map(() => createRef<TextInput>()));
+
+  const isLockedOut = lockoutRemainingMs > 0;
+  const isRecovering = status === 'unconfirmed' && recoveredCode === null;
+
+  useEffect(() => {
+    if (status === 'changed') navigateBack();
+    if (status === 'wrongCode') inputRefs[0]?.current?.focus();
+  }, [status, inputRefs]);
+
+  useEffect(() => {
+    if (status !== 'unconfirmed' || recoveredCode !== 'new') return;
+    showToast({ tone: 'success', message: changeCode.success });
+    navigateBack();
+  }, [status, recoveredCode, changeCode]);
+
+  /** Once `field` is valid, the focus moves to the first field that is not. */
+  function changeField(field: CodeField, value: string): void {
+    setValue(field, value);
+    const errors = validateCodeChange({ ...values, [field]: value });
+    if (!errors[field]) inputRefs[FIELDS.findIndex((name) => errors[name])]?.current?.focus();
+  }
+
+  return (
+    <Screen
+      title={changeCode.title}
+      footer={
+        <Button
+          label={changeCode.submit}
+          disabled={!isLive || isLockedOut}
+          isLoading={status === 'submitting'}
+          onPress={() => void submitForm()}
+        />
+      }
+    >
+      {isRecovering ? (
+        <Banner tone="warning" icon="sync-outline" {...changeCode.unconfirmed} />
+      ) : (
+        <ConnectionNotice />
+      )}
+      {recoveredCode === 'old' && (
+        <Banner tone="warning" icon="key-outline" {...connection.recoveredCode.old} />
+      )}
+      {isLockedOut && <LockoutBanner remainingMs={lockoutRemainingMs} />}
+      <View style={styles.form}>
+        <Text color="foregroundSecondary">{changeCode.introduction}</Text>
+        {FIELDS.map((field, index) => (
+          <CodeInput
+            key={field}
+            ref={inputRefs[index]}
+            label={changeCode.fields[field]}
+            autoFocus={index === 0}
+            value={values[field]}
+            onChange={(value) => changeField(field, value)}
+            onSubmit={() => void submitForm()}
+            error={getErrorMessage(field)}
+            disabled={isLockedOut || isRecovering}
+          />
+        ))}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.lg },
+});
