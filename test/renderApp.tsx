@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
+import { enterAccessCode } from './enterAccessCode';
 import { FakeScooter, type FakeScooterOptions } from './fakeScooter/FakeScooter';
 import { createFakeServices, type FakeServices } from './fakeServices';
 import { advanceTime, SessionHarness } from './sessionHarness';
@@ -60,4 +61,9 @@ export async function renderCodeEntry(scooterOptions?: FakeScooterOptions) {
   await renderApp(services);
   await pressButton(new RegExp(scooter.state.serial));
   return { scooter, services };
+}
+
+export async function submitAccessCode(code: string) {
+  await enterAccessCode('Scooter code', code);
+  await pressButton('Connect');
 }
