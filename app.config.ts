@@ -68,6 +68,7 @@ const config: ExpoConfig = {
       },
     ],
     ['react-native-ble-plx', { modes: ['central'], neverForLocation: true }],
+    './plugins/withDatabaseBackupExclusion',
   ],
 };
 

@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createDevUpdateServices, type DevUpdateServices } from './firmware/devUpdateServices';
+import { createDevRideDatabase, type DevRideDatabase } from './rides/devRideDatabase';
 import { createPhoneStorages } from './simulator/phoneStorages';
+import { injectScanFault, type SimulatedScooterLink } from './simulator/scooterLink';
 import {
   createSimulatedSystemSettings,
   type SimulatedSystemSettings,
@@ -16,12 +19,12 @@ import type { FakeScooter } from '../test/fakeScooter/FakeScooter';
 import { createFakeScooterLink } from '../test/fakeScooterLink';
 
 /** Narrows the services whose controls the simulator panel and the browser tests use. */
-export interface DevServices extends Services {
+export interface DevServices extends Services, DevUpdateServices {
   appLifecycle: fakePhone.FakeAppLifecycle;
   bluetoothAdapter: FakeBluetoothAdapter;
-  network: fakePhone.FakeNetwork;
   ownerAuthenticator: fakePhone.FakeOwnerAuthenticator;
-  phoneBattery: fakePhone.FakePhoneBattery;
+  scooterLink: SimulatedScooterLink;
+  rideDatabase: DevRideDatabase;
   systemSettings: SimulatedSystemSettings;
   uncaughtErrors: fakePhone.FakeUncaughtErrors;
 }
@@ -31,14 +34,13 @@ export function createDevServices(scooters: readonly FakeScooter[]): DevServices
   const scooterLink = createFakeScooterLink({ scooters, bluetoothAdapter });
   return {
     ...createPhoneStorages(AsyncStorage),
+    ...createDevUpdateServices(AsyncStorage, scooters),
     appVersion: version,
     appLifecycle: fakePhone.createFakeAppLifecycle(),
     bluetoothAdapter,
     haptics: fakePhone.createFakeHaptics(),
-    network: fakePhone.createFakeNetwork(),
     ownerAuthenticator: fakePhone.createFakeOwnerAuthenticator(),
-    phoneBattery: fakePhone.createFakePhoneBattery(),
-    scooterLink,
+    scooterLink: injectScanFault(scooterLink),
     systemSettings: createSimulatedSystemSettings(bluetoothAdapter, scooterLink),
     uncaughtErrors: fakePhone.createFakeUncaughtErrors(),
     wakeLock: fakePhone.createFakeWakeLock(),

@@ -4,5 +4,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
+// expo-sqlite runs on WebAssembly in the browser.
+config.resolver.assetExts.push('wasm');
 
 module.exports = config;

@@ -13,6 +13,7 @@ import type { FakeScooter } from './fakeScooter/FakeScooter';
 import { createFakeScooterLink } from './fakeScooterLink';
 import { createFakeStorage } from './fakeStorage';
 import { createFakeServerServices } from './firmware/fakeServerServices';
+import { createFakeDatabaseFile } from './rides/fakeDatabaseFile';
 import type { Services } from '../src/services/services';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -30,6 +31,7 @@ export function createFakeServices({ scooters = [] }: { scooters?: readonly Fake
     network: createFakeNetwork(),
     ownerAuthenticator: createFakeOwnerAuthenticator(),
     phoneBattery: createFakePhoneBattery(),
+    rideDatabase: createFakeDatabaseFile(),
     scooterLink: createFakeScooterLink({ scooters, bluetoothAdapter }),
     secureStorage: createFakeStorage(),
     systemSettings: createFakeSystemSettings(),

@@ -1,6 +1,11 @@
+import initSqlJs from 'sql.js';
+
 import { FakeScooter, type FakeScooterOptions } from './fakeScooter/FakeScooter';
 import { createFakeServices, type FakeServices } from './fakeServices';
 import { createAppStores, type AppStores } from '../src/stores/appStores';
+
+// WebAssembly compiles in real time, which fake timers cannot advance.
+beforeAll(() => initSqlJs());
 
 /** Runs the timers that are due within `durationMs`, and all pending promise callbacks. */
 export async function advanceTime(durationMs = 0) {

@@ -13,6 +13,8 @@ import { ScootersSection } from './ScootersSection';
 import { TelemetrySection } from './TelemetrySection';
 import { IconButton, Text } from '../../src/components/ui';
 import { fontAssets, spacing } from '../../src/theme';
+import { FirmwareSection } from '../firmware/FirmwareSection';
+import { RidesSection } from '../rides/RidesSection';
 import type { Simulator } from '../simulator/simulator';
 
 interface SimulatorPanelProps {
@@ -51,10 +53,12 @@ export function SimulatorPanel({ simulator, isCollapsible }: SimulatorPanelProps
         </Text>
         <ScootersSection simulator={simulator} />
         <TelemetrySection scooter={scooter} />
+        <RidesSection scooter={scooter} rideDatabase={services.rideDatabase} />
         <BluetoothSection services={services} />
         <PhoneSection services={services} />
         <ConnectionFaultsSection scooter={scooter} />
         <CommandFaultsSection scooter={scooter} />
+        <FirmwareSection scooter={scooter} settingsStore={services.updateSettingsStore} />
         <ResetSection simulator={simulator} />
       </ScrollView>
     </>

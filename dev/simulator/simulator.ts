@@ -63,6 +63,7 @@ export async function startSimulator(): Promise<Simulator> {
       for (const scooter of scooters) scooter.powerOff();
       const keys = await AsyncStorage.getAllKeys();
       await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(DEV_KEY_PREFIX)));
+      await this.services.rideDatabase.deleteDatabase();
       await reloadAppAsync();
     },
   };

@@ -4,27 +4,33 @@ import Constants from 'expo-constants';
 import { createAppLifecycle } from './appLifecycle';
 import { createBleAdapter } from './bluetooth/bleAdapter';
 import { createBleScooterLink } from './bluetooth/bleScooterLink';
+import { createFirmwareFiles } from './firmwareFiles';
 import { createHaptics } from './haptics';
 import { createNetwork } from './network';
 import { createOwnerAuthenticator } from './ownerAuthenticator';
 import { createPhoneBattery } from './phoneBattery';
 import { createSecureStorage } from './secureStorage';
+import { createSqliteDatabaseFile } from './sqliteDatabaseFile';
 import { createSystemSettings } from './systemSettings';
 import { createUncaughtErrors } from './uncaughtErrors';
 import { createWakeLock } from './wakeLock';
+import { createApiClient } from '../services/api/apiClient';
 import type { Services } from '../services/services';
 
 export function createNativeServices(): Services {
   const bluetoothAdapter = createBleAdapter();
   return {
+    apiClient: createApiClient({ baseUrl: process.env.EXPO_PUBLIC_API_URL, fetch }),
     appVersion: Constants.expoConfig?.version ?? '0.0.0',
     appLifecycle: createAppLifecycle(),
     bluetoothAdapter,
+    firmwareFiles: createFirmwareFiles(),
     haptics: createHaptics(),
     keyValueStorage: AsyncStorage,
     network: createNetwork(),
     ownerAuthenticator: createOwnerAuthenticator(),
     phoneBattery: createPhoneBattery(),
+    rideDatabase: createSqliteDatabaseFile('rides.db'),
     scooterLink: createBleScooterLink(bluetoothAdapter),
     secureStorage: createSecureStorage(),
     systemSettings: createSystemSettings(),

@@ -10,6 +10,7 @@ import type {
   UncaughtErrors,
   WakeLock,
 } from './phone';
+import type { SqlDatabaseFile } from './rides/sqlDatabase';
 import type { BluetoothAdapter } from './scooter/bluetoothAdapter';
 import type { ScooterLink } from './scooter/scooterLink';
 import type { EnumerableKeyValueStorage, KeyValueStorage } from './storage/keyValueStorage';
@@ -26,6 +27,7 @@ export interface Services {
   network: Network;
   ownerAuthenticator: OwnerAuthenticator;
   phoneBattery: PhoneBattery;
+  rideDatabase: SqlDatabaseFile;
   scooterLink: ScooterLink;
   secureStorage: KeyValueStorage;
   systemSettings: SystemSettings;

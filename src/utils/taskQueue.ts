@@ -1,0 +1,11 @@
+export type EnqueueTask = <T>(task: () => Promise<T>) => Promise<T>;
+
+/** Returns a function that starts each task after the previous one has settled. */
+export function createTaskQueue(): EnqueueTask {
+  let tail: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = tail.then(task);
+    tail = result.catch(() => undefined);
+    return result;
+  };
+}
