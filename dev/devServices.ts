@@ -40,6 +40,7 @@ export function createDevServices(scooters: readonly FakeScooter[]): DevServices
     bluetoothAdapter,
     haptics: fakePhone.createFakeHaptics(),
     ownerAuthenticator: fakePhone.createFakeOwnerAuthenticator(),
+    rideDatabase: createDevRideDatabase(),
     scooterLink: injectScanFault(scooterLink),
     systemSettings: createSimulatedSystemSettings(bluetoothAdapter, scooterLink),
     uncaughtErrors: fakePhone.createFakeUncaughtErrors(),

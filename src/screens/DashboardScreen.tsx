@@ -8,6 +8,7 @@ import { DashboardHeader } from '../components/dashboard/DashboardHeader';
 import { LockButton } from '../components/dashboard/LockButton';
 import { SpeedGauge } from '../components/dashboard/SpeedGauge';
 import { TelemetryTiles } from '../components/dashboard/TelemetryTiles';
+import { RangeReadout } from '../components/rides/RangeReadout';
 import { Screen } from '../components/ui';
 import { spacing } from '../theme';
 import type { Scooter } from '../types/scooter';
@@ -19,7 +20,11 @@ export function DashboardScreen({ scooter }: { scooter: Scooter }): ReactElement
   const { width, height, fontScale } = useWindowDimensions();
   const header = <DashboardHeader nickname={scooter.nickname} />;
   const gauge = <SpeedGauge maxSpeedKmh={scooter.maxSpeedRange.max} />;
-  const battery = <BatteryCard />;
+  const battery = (
+    <BatteryCard>
+      <RangeReadout />
+    </BatteryCard>
+  );
 
   if (width > height) {
     return (

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useRidingWarning } from '../../hooks/useRidingWarning';
 import { useSession, useSessionState } from '../../hooks/useSession';
 import { useTranslations } from '../../hooks/useTranslations';
 import { selectIsLive } from '../../services/scooter/sessionState';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
+import { RidingWarningBanner } from '../rides/RidingWarningBanner';
 import { Banner } from '../ui';
 
 /** Shows only the most urgent banner, so that speed and battery stay visible. */
@@ -14,8 +16,10 @@ export function DashboardBanner(): ReactElement | null {
   const isLive = useSessionState(selectIsLive);
   const recoveredCode = useSessionState((state) => state.recoveredCode);
   const usesFactoryCode = useSessionState((state) => state.usesFactoryCode);
+  const ridingWarning = useRidingWarning();
 
   if (!isLive) return <ConnectionBanner />;
+  if (ridingWarning) return <RidingWarningBanner warning={ridingWarning} />;
   if (recoveredCode) {
     return (
       <Banner

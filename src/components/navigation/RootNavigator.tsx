@@ -42,8 +42,12 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="licenses" />
           <Stack.Protected guard={scooter !== null}>
             <Stack.Screen name="change-code" />
+            <Stack.Screen name="rides/index" />
+            <Stack.Screen name="rides/[rideId]" />
           </Stack.Protected>
           <Stack.Protected guard={scooter !== null && isPremium(scooter.modelCode)}>
+            <Stack.Screen name="firmware" />
+
             <Stack.Screen name="ride-tuning" />
           </Stack.Protected>
         </Stack.Protected>

@@ -6,8 +6,11 @@ import { common } from './common';
 import { connection } from './connection';
 import { dashboard } from './dashboard';
 import { display } from './display';
+import { firmware } from './firmware';
 import { myScooters } from './myScooters';
+import { recovery } from './recovery';
 import { privacy } from './privacy';
+import { rides } from './rides';
 import { rideTuning } from './rideTuning';
 import { scan } from './scan';
 import { settings } from './settings';
@@ -20,8 +23,11 @@ export const de: Translations = {
   connection,
   dashboard,
   display,
+  firmware,
   myScooters,
+  recovery,
   privacy,
+  rides,
   rideTuning,
   scan,
   settings,

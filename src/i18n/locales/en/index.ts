@@ -5,8 +5,11 @@ import { common } from './common';
 import { connection } from './connection';
 import { dashboard } from './dashboard';
 import { display } from './display';
+import { firmware } from './firmware';
 import { myScooters } from './myScooters';
+import { recovery } from './recovery';
 import { privacy } from './privacy';
+import { rides } from './rides';
 import { rideTuning } from './rideTuning';
 import { scan } from './scan';
 import { settings } from './settings';
@@ -19,8 +22,11 @@ export const en = {
   connection,
   dashboard,
   display,
+  firmware,
   myScooters,
+  recovery,
   privacy,
+  rides,
   rideTuning,
   scan,
   settings,

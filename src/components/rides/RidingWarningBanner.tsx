@@ -1,0 +1,70 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useStores } from '../../hooks/useAppContext';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useTranslations } from '../../hooks/useTranslations';
+import { toText } from '../../i18n/measurement';
+import {
+  CRITICAL_BATTERY_PCT,
+  LOW_BATTERY_PCT,
+  type RidingWarning,
+} from '../../services/rides/warningDetector';
+import { PRESSED_OPACITY, sizes, spacing } from '../../theme';
+import { Banner, Icon } from '../ui';
+
+export function RidingWarningBanner({ warning }: { warning: RidingWarning }): ReactElement {
+  const { warnings } = useTranslations().rides;
+  const { formatPercent } = useFormatter();
+  const { warningStore } = useStores();
+
+  const banners: Record<RidingWarning, ComponentProps<typeof Banner>> = {
+    controllerHot: {
+      tone: 'danger',
+      icon: 'thermometer-outline',
+      title: warnings.controllerHotTitle,
+      message: warnings.controllerHotMessage,
+    },
+    batteryCritical: {
+      tone: 'danger',
+      icon: 'battery-dead-outline',
+      title: warnings.batteryCriticalTitle,
+      message: warnings.batteryCriticalMessage(toText(formatPercent(CRITICAL_BATTERY_PCT))),
+    },
+    batteryLow: {
+      tone: 'warning',
+      icon: 'battery-half-outline',
+      title: warnings.batteryLowTitle,
+      message: warnings.batteryLowMessage(toText(formatPercent(LOW_BATTERY_PCT))),
+    },
+  };
+  useAnnouncement(banners[warning].title);
+
+  return (
+    <Banner
+      {...banners[warning]}
+      trailing={
+        <Pressable
+          role="button"
+          aria-label={warnings.dismiss}
+          onPress={() => warningStore.getState().dismissWarning(warning)}
+          style={({ pressed }) => [styles.dismissButton, pressed && styles.pressed]}
+        >
+          <Icon name="close" size={22} color="foregroundSecondary" />
+        </Pressable>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  dismissButton: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    margin: -spacing.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  pressed: { opacity: PRESSED_OPACITY },
+});
