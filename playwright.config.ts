@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { BASE_URL, E2E_PORT, findChromiumPath } from './e2e/support/environment';
 import type { PhoneOptions } from './e2e/support/fixtures';
+import { REAL_SERVER } from './e2e/support/realServer';
 
 const EXPORT_DIRECTORY = `dist/${E2E_PORT}`;
 
@@ -67,5 +68,6 @@ export default defineConfig<PhoneOptions>({
       url: BASE_URL,
       timeout: 300_000,
     },
+    REAL_SERVER,
   ],
 });

@@ -1,3 +1,4 @@
+import { createUpdateSettingsStore, type UpdateSettings } from '../../dev/firmware/updateSettings';
 import { createPhoneStorages } from '../../dev/simulator/phoneStorages';
 import { SAMPLE_SCOOTERS } from '../../dev/simulator/sampleScooters';
 import { createSnapshotStorage } from '../../dev/simulator/snapshot';
@@ -14,6 +15,8 @@ export interface ScooterSeed extends FakeScooterOptions {
   nickname?: string;
   /** Defaults to `code`. `null` saves the scooter without a code. */
   savedCode?: string | null;
+  /** The phone sent a change from `savedCode` to `code` and received no reply. */
+  hasUnconfirmedCodeChange?: boolean;
 }
 
 export interface StorageSeed {
@@ -21,16 +24,20 @@ export interface StorageSeed {
   scooters?: ScooterSeed[];
   preferences?: Partial<Preferences>;
   hasPanel?: boolean;
+  /** `server` defaults to the stand-in. */
+  updateSettings?: Partial<UpdateSettings>;
 }
 
 export const COMMUTER = { ...SAMPLE_SCOOTERS.premiumA, code: '246810', nickname: 'Commuter' };
+/** 30 characters, the maximum. */
+export const LONGEST_NICKNAME = 'Wochenendausflugsroller Wismar';
 
 const LAST_CONNECTION_AGE_MS = 3 * 60_000;
 const CONNECTION_AGE_STEP_MS = 26 * 3_600_000;
 
 async function saveScooter(
   storage: AppStorage,
-  { nickname, savedCode, ...options }: ScooterSeed,
+  { nickname, savedCode, hasUnconfirmedCodeChange, ...options }: ScooterSeed,
   lastConnectedAt: Timestamp,
 ): Promise<void> {
   if (!nickname) return;
@@ -39,9 +46,12 @@ async function saveScooter(
   const deviceInfo = { modelCode, firmwareVersion, batteryType, maxSpeedRange };
   await storage.scooters.writeRecord(id, { ...deviceInfo, id, nickname, lastConnectedAt });
   await storage.lockStates.writeRecord(id, { locked, confirmedAt: lastConnectedAt });
-  if (savedCode === null) return;
-  const storedCode = { scooterId: id, code: savedCode ?? code, pendingCode: null, remember: true };
-  await storage.codes.writeRecord(id, storedCode);
+  if (savedCode !== null) {
+    const codes = { code: savedCode ?? code, pendingCode: hasUnconfirmedCodeChange ? code : null };
+    await storage.codes.writeRecord(id, { ...codes, scooterId: id, remember: true });
+  } else if (hasUnconfirmedCodeChange) {
+    await storage.codeChangeMarkers.writeRecord(id, true);
+  }
 }
 
 /** Returns the storage entries that the app and the simulator would have written for `seed`. */
@@ -59,5 +69,6 @@ export async function createStorageEntries(seed: StorageSeed): Promise<[string, 
     await saveScooter(appStorage, scooter, Date.now() - connectionAgeMs);
   }
   await createSnapshotStorage(storage).writeSnapshot({ scooters, ridingScooterIds: [], hasPanel });
+  createUpdateSettingsStore(storage).setState({ server: 'standIn', ...seed.updateSettings });
   return [...storage.entries];
 }

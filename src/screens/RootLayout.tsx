@@ -5,14 +5,17 @@ import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { RootNavigator } from '../components/navigation/RootNavigator';
+import { ErrorBoundary } from '../components/recovery/ErrorBoundary';
 import { ToastHost } from '../components/ui';
 import { LocaleProvider } from '../contexts/LocaleContext';
 import { ThemeProvider } from '../contexts/ThemeContext';
+import { useStores } from '../hooks/useAppContext';
 import { usePreferences } from '../hooks/usePreferences';
 import { fontAssets } from '../theme';
 
 export function RootLayout(): ReactElement | null {
   const { theme, language, distanceUnit, temperatureUnit } = usePreferences().preferences;
+  const { crashReporter } = useStores();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isReady = areFontsLoaded || fontError !== null;
 
@@ -29,9 +32,11 @@ export function RootLayout(): ReactElement | null {
           distanceUnit={distanceUnit}
           temperatureUnit={temperatureUnit}
         >
-          <BottomSheetModalProvider>
-            <RootNavigator />
-          </BottomSheetModalProvider>
+          <ErrorBoundary crashReporter={crashReporter}>
+            <BottomSheetModalProvider>
+              <RootNavigator />
+            </BottomSheetModalProvider>
+          </ErrorBoundary>
           <ToastHost />
         </LocaleProvider>
       </ThemeProvider>

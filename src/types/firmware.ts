@@ -15,16 +15,25 @@ export type UpdateError =
   /** The scooter did not reconnect after `commitUpdate`, so its version is unknown. */
   | 'unconfirmed';
 
+export const UPDATE_STEPS = ['downloading', 'transferring', 'verifying'] as const;
+
+export type UpdateStep = (typeof UPDATE_STEPS)[number];
+
 export interface FirmwareJob {
   scooterId: string;
   targetVersion: string;
   sizeBytes: number;
-  state: 'downloading' | 'transferring' | 'verifying' | 'done' | 'failed';
+  state: UpdateStep | 'done' | 'failed';
   /** The completed fraction of the download or the transfer, from 0 to 1. */
   progress: number;
   /** `null` until the rate is known. */
   remainingSeconds: number | null;
-  /** From 1 to 3 while a retry waits for the scooter, otherwise `null`. */
-  pendingRetry: number | null;
+  /** 1 for the first transfer attempt. */
+  attemptNumber: number;
+  isReconnecting: boolean;
   error: UpdateError | null;
+}
+
+export interface RunningFirmwareJob extends FirmwareJob {
+  state: UpdateStep;
 }

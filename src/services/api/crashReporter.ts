@@ -4,9 +4,10 @@ import type { Services } from '../services';
 export interface CrashReporter {
   /** Never rejects. A report that cannot be posted is dropped. */
   reportError(error: unknown): Promise<void>;
+  dispose(): void;
 }
 
-/** Reports every uncaught error from now on. `getNicknames` supplies the names to redact. */
+/** Reports every uncaught error until `dispose`. `getNicknames` supplies the names to redact. */
 export function startCrashReporter(
   { apiClient, appVersion, uncaughtErrors }: Services,
   getNicknames: () => readonly string[],
@@ -16,6 +17,5 @@ export function startCrashReporter(
     return apiClient.postCrashReport({ errorText, appVersion });
   }
 
-  uncaughtErrors.subscribe(reportError);
-  return { reportError };
+  return { reportError, dispose: uncaughtErrors.subscribe(reportError) };
 }

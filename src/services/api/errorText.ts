@@ -5,8 +5,8 @@ const MAX_MESSAGE_LENGTH = 1000;
 const IDENTIFIER_PATTERNS = [
   // UUID
   /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/,
-  // MAC address
-  /[0-9a-f]{2}(?:(?:[:_-]|%3A)[0-9a-f]{2}){5,}/,
+  // MAC address, also as it is escaped in a URL or a secure-store key
+  /[0-9a-f]{2}(?:(?:_003a|%3a|[:_-])[0-9a-f]{2}){5,}/,
   // Either of them without separators, or hex-encoded
   /[0-9a-f]{12,}/,
   // Advertised name

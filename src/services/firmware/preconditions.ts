@@ -1,5 +1,6 @@
 import type { Precondition } from '../../types/firmware';
 import type { Telemetry } from '../../types/scooter';
+import type { PhoneBattery } from '../phone';
 
 export const MIN_SCOOTER_BATTERY_PCT = 50;
 export const MIN_PHONE_BATTERY_PCT = 20;
@@ -41,4 +42,9 @@ export function evaluatePreconditions(
 
 export function findUnmetPrecondition(statuses: PreconditionStatuses): Precondition | null {
   return PRECONDITIONS.find((precondition) => statuses[precondition] === 'unmet') ?? null;
+}
+
+/** A level that cannot be read counts as not reported. */
+export function readPhoneBatteryPct(phoneBattery: PhoneBattery): Promise<number | null> {
+  return phoneBattery.getBatteryPct().catch(() => null);
 }

@@ -1,13 +1,13 @@
 import type { FirmwareJob } from '../../types/firmware';
 
-const REPORT_INTERVAL_MS = 250;
+const REPORT_INTERVAL_MS = 100;
 const MIN_MEASUREMENT_MS = 1000;
 
 export type Progress = Pick<FirmwareJob, 'progress' | 'remainingSeconds'>;
 
 /**
  * Returns a function that takes the completed byte count. `onReport` is called at once, at
- * completion, and at most every 250 ms in between, so the screen does not render per packet.
+ * completion, and at most every 100 ms in between, so the screen does not render per packet.
  */
 export function trackProgress(
   initialBytes: number,

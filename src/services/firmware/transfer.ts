@@ -1,4 +1,5 @@
 import { decodeAck, encodeDataPacket, getMaxPayloadBytes } from './packetCodec';
+import { SendWindow } from './sendWindow';
 import type { ScooterConnection } from '../scooter/scooterConnection';
 
 const RESEND_TIMEOUT_MS = 250;
@@ -19,7 +20,7 @@ export interface TransferOptions {
 
 export type TransferResult = 'completed' | 'stalled' | 'disconnected';
 
-/** Sends `image` from `options.offset` with a sliding window and go-back-N retransmission. */
+/** Sends `image` from `options.offset` until the scooter has acknowledged its last byte. */
 export function transferImage(
   connection: TransferConnection,
   image: Uint8Array,
@@ -28,60 +29,58 @@ export function transferImage(
   if (connection.signal.aborted) return Promise.resolve('disconnected');
   if (offset >= image.length) return Promise.resolve('completed');
 
+  const payloadBytes = getMaxPayloadBytes(connection.mtu);
+  const sendWindow = new SendWindow(offset, {
+    imageBytes: image.length,
+    payloadBytes,
+    windowBytes,
+  });
+
   return new Promise((resolve) => {
-    const payloadBytes = Math.min(getMaxPayloadBytes(connection.mtu), windowBytes);
-    let acknowledgedOffset = offset;
-    let nextOffset = offset;
-    let maxSentOffset = offset;
     let isWriting = false;
     let isFinished = false;
+    let resendTimer: ReturnType<typeof setTimeout> | undefined;
+    let stallTimer = setTimeout(handleStall, STALL_TIMEOUT_MS);
+    const unsubscribeFromAcks = connection.subscribeToFirmwareAcks(handleAck);
+    connection.signal.addEventListener('abort', handleDisconnect);
+    continueSending();
 
-    function finishTransfer(result: TransferResult): void {
-      isFinished = true;
+    function continueSending(): void {
       clearTimeout(resendTimer);
-      clearTimeout(stallTimer);
-      unsubscribeFromAcks();
-      connection.signal.removeEventListener('abort', handleDisconnect);
-      resolve(result);
+      resendTimer = setTimeout(handleResendTimeout, RESEND_TIMEOUT_MS);
+      // Awaiting each write is the link's flow control, so only one loop may run.
+      if (!isWriting) void writePackets();
     }
 
-    async function fillWindow(): Promise<void> {
-      // Awaiting each write is the link's flow control, so only one loop may run.
-      if (isWriting) return;
+    async function writePackets(): Promise<void> {
       isWriting = true;
-      while (!isFinished && nextOffset < image.length) {
-        const endOffset = Math.min(nextOffset + payloadBytes, image.length);
-        if (endOffset - acknowledgedOffset > windowBytes) break;
-        const packet = encodeDataPacket(nextOffset, image.subarray(nextOffset, endOffset));
-        // Advanced before the write, because an acknowledgement may rewind it during the write.
-        nextOffset = endOffset;
-        maxSentOffset = Math.max(maxSentOffset, endOffset);
+      while (!isFinished) {
+        const range = sendWindow.takeNextRange();
+        if (!range) break;
+        const packet = encodeDataPacket(range.start, image.subarray(range.start, range.end));
         await connection.writeFirmwareData(packet).catch(handleDisconnect);
       }
       isWriting = false;
     }
 
-    function continueFrom(resumeOffset: number): void {
-      nextOffset = resumeOffset;
-      clearTimeout(resendTimer);
-      resendTimer = setTimeout(() => continueFrom(acknowledgedOffset), RESEND_TIMEOUT_MS);
-      void fillWindow();
-    }
-
     function handleAck(bytes: Uint8Array): void {
       const ack = decodeAck(bytes);
       if (!ack) return;
-      const { expectedOffset, hasGap } = ack;
-      if (expectedOffset < acknowledgedOffset || expectedOffset > maxSentOffset) return;
+      const previousOffset = sendWindow.acknowledgedOffset;
+      sendWindow.applyAck(ack);
+      continueSending();
 
-      if (expectedOffset > acknowledgedOffset) {
-        acknowledgedOffset = expectedOffset;
-        clearTimeout(stallTimer);
-        stallTimer = setTimeout(handleStall, STALL_TIMEOUT_MS);
-        onProgress?.(acknowledgedOffset);
-      }
+      const { acknowledgedOffset } = sendWindow;
+      if (isFinished || acknowledgedOffset === previousOffset) return;
+      clearTimeout(stallTimer);
+      stallTimer = setTimeout(handleStall, STALL_TIMEOUT_MS);
+      onProgress?.(acknowledgedOffset);
       if (acknowledgedOffset === image.length) finishTransfer('completed');
-      else continueFrom(hasGap ? expectedOffset : Math.max(nextOffset, expectedOffset));
+    }
+
+    function handleResendTimeout(): void {
+      sendWindow.rewindToAcknowledged();
+      continueSending();
     }
 
     function handleStall(): void {
@@ -92,10 +91,13 @@ export function transferImage(
       finishTransfer('disconnected');
     }
 
-    let resendTimer: ReturnType<typeof setTimeout> | undefined;
-    let stallTimer = setTimeout(handleStall, STALL_TIMEOUT_MS);
-    const unsubscribeFromAcks = connection.subscribeToFirmwareAcks(handleAck);
-    connection.signal.addEventListener('abort', handleDisconnect);
-    continueFrom(offset);
+    function finishTransfer(result: TransferResult): void {
+      isFinished = true;
+      clearTimeout(resendTimer);
+      clearTimeout(stallTimer);
+      unsubscribeFromAcks();
+      connection.signal.removeEventListener('abort', handleDisconnect);
+      resolve(result);
+    }
   });
 }

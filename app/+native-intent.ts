@@ -1,0 +1,1 @@
+export { filterDeepLink as redirectSystemPath } from '../src/utils/deepLinks';

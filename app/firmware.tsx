@@ -1,0 +1,1 @@
+export { FirmwareScreen as default } from '../src/screens/FirmwareScreen';

@@ -1,0 +1,55 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { VersionRow } from './VersionRow';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFirmwareState } from '../../hooks/useFirmware';
+import { useTranslations } from '../../hooks/useTranslations';
+import type { Translations } from '../../i18n/locales/en';
+import type { ReleaseCheck } from '../../services/firmware/releaseCheck';
+import { Button, Card, EmptyState, Screen } from '../ui';
+
+interface CheckStatusProps {
+  installedVersion: string;
+  check: ReleaseCheck | null;
+}
+
+function describeCheck(
+  check: ReleaseCheck | null,
+  text: Translations['firmware'],
+): ComponentProps<typeof EmptyState> {
+  if (!check) return { icon: 'cloud-download-outline', title: text.checking, isPulsing: true };
+  if (!check.failure) return { icon: 'checkmark', tone: 'success', ...text.upToDate };
+  return {
+    icon: 'cloud-offline-outline',
+    tone: 'warning',
+    title: text.cannotCheck,
+    message: text.checkFailures[check.failure],
+  };
+}
+
+/** The Firmware screen while there is nothing to install. */
+export function CheckStatus({ installedVersion, check }: CheckStatusProps): ReactElement {
+  const { firmware: text } = useTranslations();
+  const checkForUpdate = useFirmwareState((state) => state.checkForUpdate);
+  const status = describeCheck(check, text);
+  useAnnouncement(status.title);
+
+  return (
+    <Screen
+      title={text.title}
+      footer={
+        <Button
+          label={text.checkAgain}
+          variant={check?.failure ? 'primary' : 'secondary'}
+          isLoading={!check}
+          onPress={checkForUpdate}
+        />
+      }
+    >
+      <Card>
+        <VersionRow installedVersion={installedVersion} latestVersion={check?.release?.version} />
+      </Card>
+      <EmptyState {...status} />
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CircularProgress } from 'react-native-circular-progress';
+
+import { useFormatter } from '../../hooks/useFormatter';
+import { useTheme } from '../../hooks/useTheme';
+import { useTranslations } from '../../hooks/useTranslations';
+import { toText } from '../../i18n/measurement';
+import { MAX_ATTEMPT_COUNT } from '../../services/firmware/updateJob';
+import { LARGE_FONT_SCALE, spacing } from '../../theme';
+import type { RunningFirmwareJob } from '../../types/firmware';
+import { MeasurementText, Spinner, Text } from '../ui';
+
+const MAX_RING_SIZE = 232;
+const RING_TO_WINDOW_HEIGHT_RATIO = 0.34;
+const MIN_RING_SIZE = 190;
+const STROKE_WIDTH = 14;
+
+export function ProgressRing({ job }: { job: RunningFirmwareJob }): ReactElement {
+  const { colors } = useTheme();
+  const { firmware: text } = useTranslations();
+  const { formatDuration, formatPercent } = useFormatter();
+  const preferredSize = useWindowDimensions().height * RING_TO_WINDOW_HEIGHT_RATIO;
+  const progressPct = Math.floor(job.progress * 100);
+
+  function getCaption(): string | null {
+    if (job.isReconnecting) return text.attempt(job.attemptNumber, MAX_ATTEMPT_COUNT);
+    if (!job.remainingSeconds) return null;
+    return text.timeLeft(toText(formatDuration(job.remainingSeconds * 1000)));
+  }
+  const caption = getCaption();
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={[text.steps[job.state], caption].filter(Boolean).join(', ')}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={progressPct}
+    >
+      {/* The animated variant renders each frame on the JS thread, which also writes the packets. */}
+      <CircularProgress
+        size={Math.max(MIN_RING_SIZE, Math.min(MAX_RING_SIZE, preferredSize))}
+        width={STROKE_WIDTH}
+        fill={job.progress * 100}
+        rotation={0}
+        lineCap="round"
+        tintColor={job.isReconnecting ? colors.warning : colors.primary}
+        backgroundColor={colors.outline}
+      />
+      <View style={[StyleSheet.absoluteFill, styles.content]}>
+        <MeasurementText
+          measurement={formatPercent(progressPct)}
+          variant="display"
+          unitVariant="title"
+        />
+        <View style={styles.caption}>
+          {job.state === 'verifying' ? (
+            <Spinner />
+          ) : (
+            <Text
+              color="foregroundSecondary"
+              align="center"
+              isTabular
+              maxFontSizeMultiplier={LARGE_FONT_SCALE}
+            >
+              {caption}
+            </Text>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.xl,
+  },
+  caption: { minHeight: spacing.xl },
+});
