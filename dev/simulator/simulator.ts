@@ -48,9 +48,10 @@ export async function startSimulator(): Promise<Simulator> {
     });
   }
   const saveSubscriptions = scooters.map((scooter) => scooter.onChange(saveSnapshot));
+  const services = createDevServices(scooters);
 
   return {
-    services: createDevServices(scooters),
+    services,
     scooters,
     get scooter() {
       return selectionStore.getState().scooter;
@@ -63,7 +64,7 @@ export async function startSimulator(): Promise<Simulator> {
       for (const scooter of scooters) scooter.powerOff();
       const keys = await AsyncStorage.getAllKeys();
       await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(DEV_KEY_PREFIX)));
-      await this.services.rideDatabase.deleteDatabase();
+      await services.rideDatabase.deleteDatabase();
       await reloadAppAsync();
     },
   };
