@@ -18,9 +18,10 @@ const PERMISSION_OPTIONS = [
 ] as const;
 
 export function BluetoothSection({ services }: { services: DevServices }): ReactElement {
-  const { bluetoothAdapter, systemSettings } = services;
+  const { bluetoothAdapter, scooterLink, systemSettings } = services;
   const status = useSyncExternalStore(bluetoothAdapter.subscribe, () => bluetoothAdapter.status);
   const location = useStore(systemSettings.locationStore);
+  const faults = useStore(scooterLink.faultStore);
   const isPermissionMissing = status === 'permissionDenied' || status === 'permissionBlocked';
 
   return (
@@ -43,6 +44,11 @@ export function BluetoothSection({ services }: { services: DevServices }): React
           subtitle="Needed to scan up to Android 11"
           value={location.isEnabled}
           onChange={(isEnabled) => systemSettings.locationStore.setState({ isEnabled })}
+        />
+        <SwitchRow
+          title="Fail new scans"
+          value={faults.isScanFailing}
+          onChange={(isScanFailing) => scooterLink.faultStore.setState({ isScanFailing })}
         />
       </ListGroup>
     </Section>

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { createStorageEntries, type StorageSeed } from './seedStorage';
 import type { Faults } from '../../test/fakeScooter/Faults';
@@ -25,6 +25,17 @@ export class AppDriver {
   /** Presses the button whose accessible name is exactly `name`. */
   async pressButton(name: string): Promise<void> {
     await this.page.getByRole('button', { name, exact: true }).click();
+  }
+
+  /** Ignores screens below the top of the navigation stack, which stay in the DOM. */
+  async waitForText(text: string): Promise<void> {
+    const matches = this.page.getByText(text, { exact: true }).filter({ visible: true });
+    await expect(matches.first()).toBeVisible();
+  }
+
+  /** Finds a value by the start of its spoken phrase, as in "Power, 310 watts". */
+  getReading(label: string): Locator {
+    return this.page.locator(`[aria-label^="${label}, "]`);
   }
 
   /** Changes the scooter that the app last connected to, and sends a frame at once. */
