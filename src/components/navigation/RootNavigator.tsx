@@ -47,7 +47,6 @@ export function RootNavigator(): ReactElement {
           </Stack.Protected>
           <Stack.Protected guard={scooter !== null && isPremium(scooter.modelCode)}>
             <Stack.Screen name="firmware" />
-
             <Stack.Screen name="ride-tuning" />
           </Stack.Protected>
         </Stack.Protected>
