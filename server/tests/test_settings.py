@@ -43,6 +43,7 @@ def test_treats_empty_variable_as_unset(monkeypatch, get_startup_error):
         ("DATABASE_URL", "postgresql://voltdeck:s3cret/voltdeck"),
         ("DATABASE_URL", "postgresql://voltdeck:p@s3cret@db.test/voltdeck"),
         ("DATABASE_URL", "postgresql://voltdeck:s3cret@db.test:99999/voltdeck"),
+        ("DATABASE_URL", "postgresql:///voltdeck:s3cret@db.test/voltdeck"),
         ("PUBLIC_BASE_URL", "cdn.test"),
         ("PUBLIC_BASE_URL", "https://cdn.test/?token=s3cret"),
         ("PUBLIC_BASE_URL", "https://user:s3cret@cdn.test"),

@@ -23,7 +23,8 @@ def parse_database_url(value: str) -> URL:
         url = make_url(value.strip())
     except (ArgumentError, ValueError):
         raise ValueError(EXPECTED_DATABASE_URL) from None
-    if url.drivername not in POSTGRESQL_SCHEMES:
+    # A surplus slash moves the credentials into the database name, which PostgreSQL would quote.
+    if url.drivername not in POSTGRESQL_SCHEMES or "@" in (url.database or ""):
         raise ValueError(EXPECTED_DATABASE_URL)
     if url.port is not None and not 1 <= url.port <= 65535:
         raise ValueError("expected a port from 1 to 65535")

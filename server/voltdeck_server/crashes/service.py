@@ -58,14 +58,10 @@ async def insert_crash(session: AsyncSession, fingerprint: bytes, report: CrashR
 
 
 async def evict_excess_crashes(session: AsyncSession) -> None:
-    newest_excess_timestamp = (
-        select(Crash.last_seen_at)
-        .order_by(Crash.last_seen_at.desc())
-        .offset(MAX_CRASH_ROW_COUNT)
-        .limit(1)
-        .scalar_subquery()
+    excess_fingerprints = (
+        select(Crash.fingerprint).order_by(Crash.last_seen_at.desc()).offset(MAX_CRASH_ROW_COUNT)
     )
-    await session.execute(delete(Crash).where(Crash.last_seen_at <= newest_excess_timestamp))
+    await session.execute(delete(Crash).where(Crash.fingerprint.in_(excess_fingerprints)))
 
 
 async def list_crashes(database: Database, limit: int) -> tuple[Sequence[Crash], int]:
