@@ -33,8 +33,9 @@ def firmware_directory(tmp_path):
 
 @pytest.fixture(autouse=True)
 def reset_environment(monkeypatch, database_url, firmware_directory):
-    execute_sql(database_url, "DELETE FROM firmware_releases")
-    execute_sql(database_url, "DELETE FROM crash_reports")
+    execute_sql(
+        database_url, "WITH releases AS (DELETE FROM firmware_releases) DELETE FROM crash_reports"
+    )
     monkeypatch.setenv("DATABASE_URL", format_database_url(database_url))
     monkeypatch.setenv("FIRMWARE_DIRECTORY", str(firmware_directory))
     monkeypatch.delenv("PUBLIC_BASE_URL", raising=False)

@@ -1,3 +1,4 @@
+import asyncio
 import subprocess
 import sys
 from pathlib import Path
@@ -7,9 +8,9 @@ from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 
 from tests.support.cli import assert_error_line, run_cli
-from tests.support.databases import execute_sql
+from tests.support.databases import execute_sql, format_database_url
 from voltdeck_server.console import run_with_database
-from voltdeck_server.database import Base
+from voltdeck_server.database import AdvisoryLock, Base, acquire_advisory_lock
 from voltdeck_server.migrations import create_alembic_config
 
 CLI_PATH = Path(sys.executable).with_name("voltdeck-server")
@@ -64,10 +65,22 @@ def test_migrate_keeps_data_of_current_database(publish_release):
     assert "premiumA 2.4.1" in run_cli("release", "list").stdout
 
 
-def test_concurrent_migrations_succeed_outside_project_directory(unmigrated_database_url, tmp_path):
-    processes = [subprocess.Popen([CLI_PATH, "migrate"], cwd=tmp_path) for _ in range(2)]
+def test_migrate_runs_outside_project_directory(unmigrated_database_url, tmp_path):
+    subprocess.run([CLI_PATH, "migrate"], cwd=tmp_path, check=True, timeout=60)
 
-    assert [process.wait(timeout=60) for process in processes] == [0, 0]
+    assert "firmware_releases" in get_table_names(unmigrated_database_url)
+
+
+def test_migrate_waits_for_concurrent_migration(database_url, monkeypatch):
+    url = database_url.update_query_dict({"lock_timeout": "50ms"})
+    monkeypatch.setenv("DATABASE_URL", format_database_url(url))
+
+    async def migrate_while_lock_is_held(database):
+        async with database.begin_transaction() as session:
+            await acquire_advisory_lock(session, AdvisoryLock.MIGRATION)
+            return await asyncio.to_thread(run_cli, "migrate")
+
+    assert_error_line(run_with_database(migrate_while_lock_is_held), "lock timeout")
 
 
 def test_migrate_refuses_schema_of_newer_server(unmigrated_database_url):
