@@ -57,6 +57,7 @@ export default defineConfig<PhoneOptions>({
         safeAreaInsets: { left: 47, right: 47, bottom: 21 },
       },
     },
+    { name: 'benchmark', testDir: 'bench/dashboard', testMatch: 'run.ts', timeout: 30 * 60_000 },
   ],
   webServer: [
     {
