@@ -66,7 +66,8 @@ def test_migrate_keeps_data_of_current_database(publish_release):
 
 
 def test_migrate_runs_outside_project_directory(unmigrated_database_url, tmp_path):
-    subprocess.run([CLI_PATH, "migrate"], cwd=tmp_path, check=True, timeout=60)
+    # `poetry -C server install` gives the script a shebang that is relative to server/.
+    subprocess.run([sys.executable, CLI_PATH, "migrate"], cwd=tmp_path, check=True, timeout=60)
 
     assert "firmware_releases" in get_table_names(unmigrated_database_url)
 
