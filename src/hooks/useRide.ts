@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import type { Ride } from '../services/rides/ride';
-import type { Timestamp } from '../types/scooter';
 import { useStores } from './useAppContext';
 import { useActiveScooter } from './useSession';
+import type { Ride } from '../services/rides/ride';
+import type { Timestamp } from '../types/scooter';
 
 type RideResult = { status: 'loading' | 'missing' | 'failed' } | { status: 'loaded'; ride: Ride };
 

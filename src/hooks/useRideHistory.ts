@@ -1,8 +1,8 @@
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { createRideHistoryStore, type RideHistoryState } from '../stores/rideHistoryStore';
 import { useServices, useStores } from './useAppContext';
+import { createRideHistoryStore, type RideHistoryState } from '../stores/rideHistoryStore';
 
 /** Reloads when the stored rides change, and on return to the foreground, as the date may have. */
 export function useRideHistory(scooterId: string): RideHistoryState {

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
+import { useStores } from './useAppContext';
 import type { RidingWarning } from '../services/rides/warningDetector';
 import { selectVisibleWarning } from '../stores/warningStore';
-import { useStores } from './useAppContext';
 
 export function useRidingWarning(): RidingWarning | null {
   return useStore(useStores().warningStore, selectVisibleWarning);

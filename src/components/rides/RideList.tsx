@@ -1,16 +1,16 @@
 import { type ReactElement, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { useFormatter } from '../../hooks/useFormatter';
-import { groupRidesByDay, type WeekTotals } from '../../services/rides/calendarDays';
-import type { RideSummary } from '../../services/rides/ride';
-import { useTranslations } from '../../hooks/useTranslations';
-import { usePreferences } from '../../hooks/usePreferences';
-import { spacing } from '../../theme';
-import { EmptyState, ListGroup, Section, Text } from '../ui';
 import { RecordingStatusBanner } from './RecordingStatusBanner';
 import { RideRow } from './RideRow';
 import { WeekSummaryCard } from './WeekSummaryCard';
+import { useFormatter } from '../../hooks/useFormatter';
+import { usePreferences } from '../../hooks/usePreferences';
+import { useTranslations } from '../../hooks/useTranslations';
+import { groupRidesByDay, type WeekTotals } from '../../services/rides/calendarDays';
+import type { RideSummary } from '../../services/rides/ride';
+import { spacing } from '../../theme';
+import { EmptyState, ListGroup, Section, Text } from '../ui';
 
 interface RideListProps {
   rides: RideSummary[];

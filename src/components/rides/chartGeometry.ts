@@ -1,6 +1,7 @@
 import { extent, nice, ticks } from 'd3-array';
 
-const TICK_INTERVAL_COUNT = 2;
+/** A hint for d3, which then returns 2 to 4 intervals. */
+const TICK_INTERVAL_COUNT = 2.5;
 /** Keeps the ticks whole, and a nearly constant value from filling the chart with its noise. */
 const MIN_AXIS_SPAN = 10;
 

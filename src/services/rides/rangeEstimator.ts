@@ -19,6 +19,8 @@ const MIN_LEARNING_USED_PCT = 2;
 const MAX_PLATEAU_PCT = 4;
 /** The plateau limit is at least this, also before the first estimate. */
 const MIN_PLATEAU_LIMIT_KM = 2;
+/** A larger step between two segments, beyond the usual sag, is a battery swap or a fault. */
+const MAX_LEVEL_STEP_PCT = 10;
 const MIN_KM_PER_PCT = 0.05;
 const MAX_KM_PER_PCT = 2;
 
@@ -44,6 +46,7 @@ interface RideFit {
   regression: LinearRegression;
   distanceKm: number;
   weightedDistanceKm: number;
+  lastLevelPct: number | null;
   lowestLevelPct: number | null;
   /** The `distanceKm` at which learning pauses unless the level falls below `lowestLevelPct`. */
   plateauEndKm: number;
@@ -71,6 +74,7 @@ export const INITIAL_RANGE_STATE: RangeState = {
     regression: EMPTY_REGRESSION,
     distanceKm: 0,
     weightedDistanceKm: 0,
+    lastLevelPct: null,
     lowestLevelPct: null,
     plateauEndKm: 0,
   },
@@ -88,7 +92,7 @@ export function updateRange(previous: RangeState, reading: RangeReading): RangeS
 
   state.lastMovedAt = reading.ts;
   // The battery may have been charged during the pause, so the line must not span it.
-  if (hasRideTimeoutElapsed(previous.lastMovedAt, reading.ts)) return startRide(state);
+  if (hasRideTimeoutElapsed(previous.lastMovedAt, reading.ts)) return restartFit(state);
 
   const segment = {
     distanceM: state.segment.distanceM + reading.distanceM,
@@ -107,7 +111,7 @@ function smoothBattery(
   return { ts, levelPct: previous.levelPct + gain * (batteryPct - previous.levelPct) };
 }
 
-function startRide(state: RangeState): RangeState {
+function restartFit(state: RangeState): RangeState {
   const { segment, currentRide } = INITIAL_RANGE_STATE;
   return { ...state, segment, currentRide, earlierRides: getTotalConsumption(state) };
 }
@@ -115,8 +119,11 @@ function startRide(state: RangeState): RangeState {
 function addSegment(state: RangeState, segment: Segment): RangeState {
   const getQuantile = (p: number): number => quantile(segment.readingsPct, p) ?? 0;
   const levelPct = getQuantile(0.5);
-  const ride = updatePlateau(state, levelPct);
-  if (ride.distanceKm >= ride.plateauEndKm) return state;
+  const stepPct = Math.abs(levelPct - (state.currentRide.lastLevelPct ?? levelPct));
+  if (stepPct > MAX_LEVEL_STEP_PCT + state.sagPct) return restartFit(state);
+
+  const ride = { ...updatePlateau(state, levelPct), lastLevelPct: levelPct };
+  if (ride.distanceKm >= ride.plateauEndKm) return { ...state, currentRide: ride };
 
   const lengthKm = segment.distanceM / 1000;
   const distanceKm = ride.distanceKm + lengthKm;

@@ -1,0 +1,25 @@
+import { screen } from '@testing-library/react-native';
+
+import { advanceAppTime, pressButton, renderConnectedApp } from '../../../test/renderApp';
+
+test.each([
+  ['Battery low', { batteryPct: 20 }],
+  ['Battery almost empty', { batteryPct: 10 }],
+  ['Controller too hot', { boardTempC: 70.1 }],
+])('shows "%s" on the Dashboard for %j', async (title, values) => {
+  await renderConnectedApp(values);
+
+  await advanceAppTime(16_000);
+
+  expect(screen.getByRole('alert', { name: new RegExp(title) })).toBeVisible();
+});
+
+test('hides a dismissed warning', async () => {
+  await renderConnectedApp({ boardTempC: 75 });
+  await advanceAppTime(3000);
+
+  await pressButton('Dismiss warning');
+  await advanceAppTime(3000);
+
+  expect(screen.queryByText('Controller too hot')).toBeNull();
+});
