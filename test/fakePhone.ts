@@ -14,6 +14,7 @@ import type {
 } from '../src/services/phone';
 
 export interface FakeAppLifecycle extends AppLifecycle {
+  readonly listenerCount: number;
   setForeground(isInForeground: boolean): void;
 }
 
@@ -21,6 +22,9 @@ export function createFakeAppLifecycle(): FakeAppLifecycle {
   const changeEmitter = new Emitter<boolean>();
   let isInForeground = true;
   return {
+    get listenerCount() {
+      return changeEmitter.listenerCount;
+    },
     isInForeground: () => isInForeground,
     subscribe: changeEmitter.subscribe,
     setForeground(nextValue) {

@@ -23,13 +23,23 @@ export type PreferencesStore = StoreApi<PreferencesState>;
 
 export async function createPreferencesStore(storage: AppStorage): Promise<PreferencesStore> {
   const storedPreferences = await storage.preferences.readRecord(RECORD_ID).catch(() => null);
+  const changedPreferences: Partial<Preferences> = {};
 
-  return createStore<PreferencesState>((set, get) => ({
+  // Reads again, so that a failed read at launch never makes defaults replace stored values.
+  async function saveChanges(): Promise<void> {
+    const record = await storage.preferences.readRecord(RECORD_ID);
+    const preferences = { ...DEFAULT_PREFERENCES, ...record, ...changedPreferences };
+    store.setState({ preferences });
+    await storage.preferences.writeRecord(RECORD_ID, preferences);
+  }
+
+  const store = createStore<PreferencesState>((set) => ({
     preferences: storedPreferences ?? DEFAULT_PREFERENCES,
     updatePreferences(changes) {
-      const preferences = { ...get().preferences, ...changes };
-      set({ preferences });
-      storage.preferences.writeRecord(RECORD_ID, preferences).catch(storage.reportFailure);
+      Object.assign(changedPreferences, changes);
+      set(({ preferences }) => ({ preferences: { ...preferences, ...changes } }));
+      saveChanges().catch(storage.reportFailure);
     },
   }));
+  return store;
 }

@@ -65,3 +65,16 @@ describe.each([
     expect(services.keyValueStorage.entries.get('scooter/other')).toBe(json);
   });
 });
+
+test('keeps the stored nickname when a login follows a failed read at launch', async () => {
+  const { scooter, services, harness } = await createConnectedHarness();
+  await harness.stores.savedScootersStore.getState().renameScooter(scooter.id, 'Commuter');
+  services.keyValueStorage.setReadFailure(true);
+  await harness.restartApp();
+  services.keyValueStorage.setReadFailure(false);
+
+  await harness.stores.bluetoothStore.getState().requestPermission();
+  await harness.logIn(scooter);
+
+  expect(getNicknames(harness)).toEqual(['Commuter']);
+});

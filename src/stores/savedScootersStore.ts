@@ -41,14 +41,25 @@ export async function createSavedScootersStore(storage: AppStorage): Promise<Sav
         ),
       }));
 
+    // A saved scooter is also unlisted if its read failed at launch. It keeps its nickname.
+    async function saveUnlistedScooter(scooter: Scooter): Promise<void> {
+      const { nickname } = (await storage.scooters.readRecord(scooter.id)) ?? scooter;
+      setNickname(scooter.id, nickname);
+      await storage.scooters.writeRecord(scooter.id, { ...scooter, nickname });
+    }
+
     return {
       scooters: storedScooters,
 
       recordConnection(id, deviceInfo, defaultNickname) {
-        const nickname = findScooter(id)?.nickname ?? defaultNickname;
+        const listedScooter = findScooter(id);
+        const nickname = listedScooter?.nickname ?? defaultNickname;
         const scooter = { ...deviceInfo, id, nickname, lastConnectedAt: Date.now() };
         set({ scooters: [scooter, ...getOtherScooters(id)] });
-        storage.scooters.writeRecord(id, scooter).catch(storage.reportFailure);
+        const write = listedScooter
+          ? storage.scooters.writeRecord(id, scooter)
+          : saveUnlistedScooter(scooter);
+        write.catch(storage.reportFailure);
       },
 
       async renameScooter(id, nickname) {

@@ -40,10 +40,6 @@ export class ScooterControls {
     name: Name,
     value: SettingValues[Name],
   ): Promise<ActionResult> {
-    if (name === 'zeroStart' && value === true && !this.consumeAcknowledgement()) {
-      return { ok: false, err: 'ACKNOWLEDGEMENT_REQUIRED' };
-    }
-
     const write = this.writeSetting(name, value);
     this.latestWrites.set(name, write);
     this.setPendingValue(name, value);
@@ -52,17 +48,19 @@ export class ScooterControls {
     return result;
   }
 
-  private consumeAcknowledgement(): boolean {
-    const { acknowledgedAt } = this;
-    this.acknowledgedAt = null;
-    if (!isAcknowledgementFresh(acknowledgedAt)) return false;
-    this.updateSettings({ zeroStartAckAt: acknowledgedAt });
-    return true;
-  }
-
   private writeSetting(name: SettingName, value: number | boolean): Promise<ActionResult> {
+    const needsAcknowledgement = name === 'zeroStart' && value === true;
+    const { acknowledgedAt } = this;
+    if (needsAcknowledgement) this.acknowledgedAt = null;
+
     return this.enqueueRiderTask(async (sendCommand, { speedKmh }) => {
       if (speedKmh > 0) return { ok: false, err: 'MOVING' };
+      if (needsAcknowledgement) {
+        if (!isAcknowledgementFresh(acknowledgedAt)) {
+          return { ok: false, err: 'ACKNOWLEDGEMENT_REQUIRED' };
+        }
+        this.updateSettings({ zeroStartAckAt: acknowledgedAt });
+      }
 
       // `tune` carries two settings, so it is built from what earlier writes have confirmed.
       const { settings } = this.store.getState();
