@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { BatteryCard } from '../components/dashboard/BatteryCard';
 import { DashboardBanner } from '../components/dashboard/DashboardBanner';
@@ -17,7 +18,8 @@ import type { Scooter } from '../types/scooter';
 const MIN_HEIGHT_FOR_TOP_BANNER = 640;
 
 export function DashboardScreen({ scooter }: { scooter: Scooter }): ReactElement {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
   const header = <DashboardHeader nickname={scooter.nickname} />;
   const gauge = <SpeedGauge maxSpeedKmh={scooter.maxSpeedRange.max} />;
   const battery = (

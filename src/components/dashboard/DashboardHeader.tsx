@@ -54,7 +54,12 @@ export function DashboardHeader({ nickname }: { nickname: string }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+  },
   scooter: { flex: 1, minHeight: sizes.touchTarget, gap: spacing.xs },
   pressed: { opacity: PRESSED_OPACITY },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

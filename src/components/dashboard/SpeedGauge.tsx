@@ -7,26 +7,39 @@ import { GaugeDial } from './GaugeDial';
 import { GAUGE_HEIGHT, GAUGE_WIDTH, getGaugeScale } from './gaugeGeometry';
 import { SpeedReadout } from './SpeedReadout';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useSessionState } from '../../hooks/useSession';
+import { selectIsLive } from '../../services/scooter/sessionState';
+import { spacing } from '../../theme';
 
-const MIN_HEIGHT = 160;
+const MIN_LIVE_HEIGHT = 168;
+/** Without live values, the banner that explains why needs the space more. */
+const MIN_STALE_HEIGHT = 124;
+const CAPTION_HEIGHT = 24;
 const MAX_ZOOM = 1.5;
 
 /** Fills the space that the rest of the Dashboard leaves. */
 export function SpeedGauge({ maxSpeedKmh }: { maxSpeedKmh: number }): ReactElement {
   const { convertSpeed } = useFormatter();
-  const [zoom, setZoom] = useState(MIN_HEIGHT / GAUGE_HEIGHT);
+  const minHeight = useSessionState(selectIsLive) ? MIN_LIVE_HEIGHT : MIN_STALE_HEIGHT;
+  const [zoom, setZoom] = useState(1);
   const scale = getGaugeScale(convertSpeed(maxSpeedKmh));
 
   function fitToContainer({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that another one covers can report an empty layout.
     if (layout.width === 0) return;
-    setZoom(Math.min(layout.width / GAUGE_WIDTH, layout.height / GAUGE_HEIGHT, MAX_ZOOM));
+    const arcHeight = layout.height - CAPTION_HEIGHT;
+    setZoom(Math.min(layout.width / GAUGE_WIDTH, arcHeight / GAUGE_HEIGHT, MAX_ZOOM));
   }
 
   return (
-    <View onLayout={fitToContainer} style={styles.container}>
-      <View style={[styles.gauge, { width: GAUGE_WIDTH * zoom, height: GAUGE_HEIGHT * zoom }]}>
-        <View aria-hidden style={[StyleSheet.absoluteFill, styles.graphics]}>
+    <View onLayout={fitToContainer} style={[styles.container, { minHeight }]}>
+      <View
+        style={[
+          styles.gauge,
+          { width: GAUGE_WIDTH * zoom, height: GAUGE_HEIGHT * zoom + CAPTION_HEIGHT },
+        ]}
+      >
+        <View aria-hidden style={[styles.graphics, { height: GAUGE_HEIGHT * zoom }]}>
           <GaugeDial width={GAUGE_WIDTH * zoom} scale={scale} />
           <GaugeArc fullScaleKmh={scale.maxValue / convertSpeed(1)} />
         </View>
@@ -38,8 +51,14 @@ export function SpeedGauge({ maxSpeedKmh }: { maxSpeedKmh: number }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, minHeight: MIN_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  container: {
+    flexGrow: 1,
+    marginHorizontal: spacing.md,
+    marginVertical: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   // Absolute, so that the gauge's size does not feed back into the container's size.
   gauge: { position: 'absolute', alignItems: 'center', justifyContent: 'flex-end' },
-  graphics: { pointerEvents: 'none' },
+  graphics: { position: 'absolute', top: 0, width: '100%', pointerEvents: 'none' },
 });

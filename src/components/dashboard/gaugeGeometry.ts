@@ -1,7 +1,7 @@
 // All lengths are in the units of the gauge's view box.
 
 export const GAUGE_WIDTH = 330;
-export const GAUGE_HEIGHT = 276;
+export const GAUGE_HEIGHT = 252;
 export const GAUGE_CENTER = GAUGE_WIDTH / 2;
 export const ARC_RADIUS = 157;
 export const ARC_WIDTH = 15;
