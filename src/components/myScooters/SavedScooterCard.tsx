@@ -11,8 +11,8 @@ import type { Scooter } from '../../types/scooter';
 import { ConnectionBadge } from '../connection/ConnectionBadge';
 import { Button, Card, ScooterIllustration, Text } from '../ui';
 
-const MAX_ILLUSTRATION_WIDTH = 150;
-const ILLUSTRATION_TO_WINDOW_WIDTH_RATIO = 0.36;
+const MAX_ILLUSTRATION_WIDTH = 128;
+const ILLUSTRATION_TO_WINDOW_WIDTH_RATIO = 0.33;
 
 interface SavedScooterCardProps {
   scooter: Scooter;
@@ -48,22 +48,24 @@ export function SavedScooterCard({
         role="button"
         aria-label={`${nickname}, ${modelName}, ${hasConnection ? connection.statuses[status] : lastConnected}`}
         onPress={onSelect}
-        style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+        style={({ pressed }) => pressed && styles.pressed}
       >
-        <View style={styles.texts}>
-          <Text variant="title">{nickname}</Text>
-          <Text color="foregroundSecondary" style={styles.modelName}>
-            {modelName}
-          </Text>
-          {hasConnection ? (
-            <ConnectionBadge />
-          ) : (
-            <Text variant="caption" color="foregroundSecondary">
-              {lastConnected}
+        <Text variant="title">{nickname}</Text>
+        <View style={styles.summary}>
+          <View style={styles.texts}>
+            <Text color="foregroundSecondary" style={styles.modelName}>
+              {modelName}
             </Text>
-          )}
+            {hasConnection ? (
+              <ConnectionBadge />
+            ) : (
+              <Text variant="caption" color="foregroundSecondary">
+                {lastConnected}
+              </Text>
+            )}
+          </View>
+          <ScooterIllustration width={illustrationWidth} />
         </View>
-        <ScooterIllustration width={illustrationWidth} />
       </Pressable>
       <Button
         label={connectionLabel}
