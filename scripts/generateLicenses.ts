@@ -48,7 +48,9 @@ function getPackageId({ name, version }: { name: string; version: string }): str
 function findBundledPackageIds(): Set<string> {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'voltdeck-licenses-'));
   try {
-    execSync(`npx expo export --no-bytecode --source-maps --output-dir "${outputDirectory}"`);
+    execSync(`npx expo export --no-bytecode --source-maps --output-dir "${outputDirectory}"`, {
+      stdio: 'inherit',
+    });
     const directories = new Set(
       readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' })
         .filter((fileName) => fileName.endsWith('.map'))
