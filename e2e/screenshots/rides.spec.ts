@@ -2,7 +2,7 @@ import { test } from '../support/fixtures';
 import { loadSampleRides } from '../support/sampleRides';
 import { COMMUTER } from '../support/seedStorage';
 
-const MEASURED_RIDE_NAME = /\d\d:\d\d · /;
+const MEASURED_RIDE_NAME = /\d:\d\d · /;
 /** The position of the sample ride with a disconnect, among the measured rides. */
 const INTERRUPTED_RIDE_INDEX = 3;
 
@@ -88,6 +88,16 @@ test('missing ride', async ({ app, translations: { rides }, saveScreenshot }) =>
   await app.launch({ path: '/rides/unknown' });
   await app.waitForText(rides.detail.missingTitle);
   await saveScreenshot('detail-missing');
+});
+
+test('unreadable ride', async ({ app, page, translations: { rides }, saveScreenshot }) => {
+  await app.launch({ path: '/rides' });
+  await loadSampleRides(page);
+  await app.waitForText(rides.list.lastSevenDays);
+  await page.evaluate(() => simulator.services.rideDatabase.setFaults({ isCorrupt: true }));
+  await page.getByRole('button', { name: MEASURED_RIDE_NAME }).first().click();
+  await app.waitForText(rides.detail.loadFailedTitle);
+  await saveScreenshot('detail-load-failed');
 });
 
 test('failed write', async ({ app, page, translations: { rides }, saveScreenshot }) => {

@@ -14,6 +14,15 @@ test.each([
   expect(screen.getByRole('alert', { name: new RegExp(title) })).toBeVisible();
 });
 
+test('shows a warning while another screen covers the Dashboard', async () => {
+  await renderConnectedApp({ boardTempC: 75 });
+  await pressButton('Rides');
+
+  await advanceAppTime(3000);
+
+  expect(screen.getByText('Controller too hot')).toBeOnTheScreen();
+});
+
 test('hides a dismissed warning', async () => {
   await renderConnectedApp({ boardTempC: 75 });
   await advanceAppTime(3000);

@@ -1,7 +1,7 @@
-import type { ComponentProps, ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { useNavigation } from 'expo-router';
+import { type ComponentProps, type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores } from '../../hooks/useAppContext';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTranslations } from '../../hooks/useTranslations';
@@ -12,12 +12,13 @@ import {
   type RidingWarning,
 } from '../../services/rides/warningDetector';
 import { PRESSED_OPACITY, sizes, spacing } from '../../theme';
-import { Banner, Icon } from '../ui';
+import { Banner, Icon, showToast } from '../ui';
 
 export function RidingWarningBanner({ warning }: { warning: RidingWarning }): ReactElement {
   const { warnings } = useTranslations().rides;
   const { formatPercent } = useFormatter();
   const { warningStore } = useStores();
+  const navigation = useNavigation();
 
   const banners: Record<RidingWarning, ComponentProps<typeof Banner>> = {
     controllerHot: {
@@ -39,7 +40,13 @@ export function RidingWarningBanner({ warning }: { warning: RidingWarning }): Re
       message: warnings.batteryLowMessage(toText(formatPercent(LOW_BATTERY_PCT))),
     },
   };
-  useAnnouncement(banners[warning].title);
+  const { title } = banners[warning];
+
+  // While another screen covers this banner, a toast explains the haptic pulse.
+  useEffect(() => {
+    if (navigation.isFocused()) AccessibilityInfo.announceForAccessibility(title);
+    else showToast({ tone: 'warning', message: title });
+  }, [navigation, title]);
 
   return (
     <Banner

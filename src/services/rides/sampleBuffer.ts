@@ -17,7 +17,8 @@ export const EMPTY_SAMPLE_BUFFER: SampleBuffer = { intervalMs: 1000, buckets: []
 
 export function addSample(buffer: SampleBuffer, sample: RideSample): SampleBuffer {
   let { intervalMs } = buffer;
-  let buckets = mergeByInterval([...buffer.buckets, { ...sample, frameCount: 1 }], intervalMs);
+  const tail = [...buffer.buckets.slice(-1), { ...sample, frameCount: 1 }];
+  let buckets = buffer.buckets.slice(0, -1).concat(mergeByInterval(tail, intervalMs));
   while (buckets.length > MAX_SAMPLE_COUNT) {
     intervalMs *= 2;
     buckets = mergeByInterval(buckets, intervalMs);

@@ -36,7 +36,7 @@ export const rides: Translations['rides'] = {
     reset: 'Verlauf zurücksetzen',
     resetTitle: 'Verlauf zurücksetzen?',
     resetMessage:
-      'Das löscht die Fahrten aller deiner Scooter, damit die Aufzeichnung neu beginnen kann.',
+      'Das löscht die Fahrten aller deiner Roller, damit die Aufzeichnung neu beginnen kann.',
     resetConfirm: 'Zurücksetzen',
   },
   options: {
