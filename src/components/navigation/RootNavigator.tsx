@@ -16,11 +16,16 @@ export function RootNavigator(): ReactElement {
   const scooter = useActiveScooter();
   const hasPermission = !useStore(useStores().bluetoothStore, selectIsPermissionMissing);
   const isCodeRequired = useSessionState((state) => state.connection.status === 'codeRequired');
+  const isUpdatingFirmware = useSessionState((state) => state.isUpdatingFirmware);
 
   useStorageFailureToast();
   useEffect(() => {
     if (isCodeRequired) router.navigate('/code-entry');
   }, [isCodeRequired]);
+  // Recovery from a render error mounts the navigator at the start route.
+  useEffect(() => {
+    if (isUpdatingFirmware) router.navigate('/firmware');
+  }, [isUpdatingFirmware]);
 
   return (
     <>
