@@ -1,9 +1,10 @@
-import plist from '@expo/plist';
-import { AndroidConfig } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 import { describe, it } from 'node:test';
+
+import plist from '@expo/plist';
+import { AndroidConfig } from 'expo/config-plugins';
 
 import { createTemporaryDirectory, PROJECT_DIRECTORY, runExpo } from './runExpo';
 

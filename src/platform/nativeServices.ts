@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 import { createAppLifecycle } from './appLifecycle';
 import { createBleAdapter } from './bluetooth/bleAdapter';
 import { createBleScooterLink } from './bluetooth/bleScooterLink';
+import { fetchText } from './fetchText';
 import { createFirmwareFiles } from './firmwareFiles';
 import { createHaptics } from './haptics';
 import { createNetwork } from './network';
@@ -20,7 +21,7 @@ import type { Services } from '../services/services';
 export function createNativeServices(): Services {
   const bluetoothAdapter = createBleAdapter();
   return {
-    apiClient: createApiClient({ baseUrl: process.env.EXPO_PUBLIC_API_URL, fetch }),
+    apiClient: createApiClient({ baseUrl: process.env.EXPO_PUBLIC_API_URL, fetch: fetchText }),
     appVersion: Constants.expoConfig?.version ?? '0.0.0',
     appLifecycle: createAppLifecycle(),
     bluetoothAdapter,

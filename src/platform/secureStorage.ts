@@ -6,6 +6,7 @@ import {
 } from 'expo-secure-store';
 
 import type { KeyValueStorage } from '../services/storage/keyValueStorage';
+import { createTaskQueue } from '../utils/taskQueue';
 
 const OPTIONS = { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
@@ -23,18 +24,11 @@ function encodeKey(key: string): string {
 
 /** On iOS, reads and writes reject while the phone is locked. */
 export function createSecureStorage(): KeyValueStorage {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
   // Android runs reads and writes as coroutines, which have no guaranteed order.
-  function enqueueOperation<T>(operation: () => Promise<T>): Promise<T> {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
-
+  const enqueueTask = createTaskQueue();
   return {
-    getItem: (key) => enqueueOperation(() => getItemAsync(encodeKey(key), OPTIONS)),
-    setItem: (key, value) => enqueueOperation(() => setItemAsync(encodeKey(key), value, OPTIONS)),
-    removeItem: (key) => enqueueOperation(() => deleteItemAsync(encodeKey(key), OPTIONS)),
+    getItem: (key) => enqueueTask(() => getItemAsync(encodeKey(key), OPTIONS)),
+    setItem: (key, value) => enqueueTask(() => setItemAsync(encodeKey(key), value, OPTIONS)),
+    removeItem: (key) => enqueueTask(() => deleteItemAsync(encodeKey(key), OPTIONS)),
   };
 }

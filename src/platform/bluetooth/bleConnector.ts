@@ -4,28 +4,10 @@ import { BleConnection } from './bleConnection';
 import { getBleManager } from './bleManager';
 import { assertBluetoothReady, toLinkError } from './linkErrors';
 import type { BluetoothAdapter } from '../../services/scooter/bluetoothAdapter';
-import {
-  type ConnectOptions,
-  LinkError,
-  type ScooterLink,
-} from '../../services/scooter/scooterLink';
+import type { ConnectOptions, ScooterLink } from '../../services/scooter/scooterLink';
+import { rejectOnAbort } from '../rejectOnAbort';
 
 const REQUESTED_MTU = 247;
-
-/** Settles like `operation`, but rejects as soon as `signal` aborts. */
-function rejectOnAbort<T>(operation: Promise<T>, signal: AbortSignal): Promise<T> {
-  return new Promise((resolve, reject) => {
-    function handleAbort(): void {
-      reject(new LinkError('connectionFailed', 'The connection attempt was aborted'));
-    }
-
-    if (signal.aborted) handleAbort();
-    signal.addEventListener('abort', handleAbort);
-    void operation
-      .then(resolve, reject)
-      .then(() => signal.removeEventListener('abort', handleAbort));
-  });
-}
 
 async function prepareDevice(device: Device, signal: AbortSignal): Promise<Device> {
   await rejectOnAbort(device.discoverAllServicesAndCharacteristics(), signal);

@@ -1,4 +1,5 @@
 import { callNative, phone, postToJavaScript } from './phoneState';
+import appConfig from '../../../app.config';
 
 /** The system never grants a permission that its API level lacks or the manifest omits. */
 function isGrantable(permission: string) {
@@ -50,6 +51,7 @@ export const RNCAsyncStorage = {
 
 /** The JavaScript of each package stays real, including expo-secure-store's key validation. */
 export const EXPO_MODULES = {
+  ExponentConstants: { executionEnvironment: 'bare', manifest: JSON.stringify(appConfig) },
   ExpoSecureStore: {
     WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'whenUnlockedThisDeviceOnly',
     getValueWithKeyAsync: (key: string) => callNative(() => phone.keychain.get(key)?.value ?? null),

@@ -1,6 +1,8 @@
 import { DeviceEventEmitter, Platform } from 'react-native';
+import type { Database } from 'sql.js';
 
 import type { FakeScooter } from '../../fakeScooter/FakeScooter';
+import { FakeServer } from '../../firmware/FakeServer';
 
 export const IS_ANDROID = Platform.OS === 'android';
 
@@ -16,10 +18,14 @@ function createPhoneState() {
     promptCount: 0,
     batteryLevel: 0.8,
     isNetworkConnected: true,
+    server: new FakeServer(),
+    /** While set, a response's headers arrive but its body does not. */
+    isResponseBodyStalled: false,
     hasPasscode: true,
     isOwnerPresent: true,
     asyncStorage: new Map<string, string>(),
     keychain: new Map<string, { value: string; accessibility: string }>(),
+    databases: new Map<string, Database>(),
     keepAwakeTags: new Set<string>(),
     hapticNotifications: [] as string[],
   };
