@@ -1,4 +1,4 @@
-export type EnqueueTask = <T>(task: () => Promise<T>) => Promise<T>;
+type EnqueueTask = <T>(task: () => Promise<T>) => Promise<T>;
 
 /** Returns a function that starts each task after the previous one has settled. */
 export function createTaskQueue(): EnqueueTask {

@@ -5,7 +5,7 @@ const TICK_INTERVAL_COUNT = 2.5;
 /** Keeps the ticks whole, and a nearly constant value from filling the chart with its noise. */
 const MIN_AXIS_SPAN = 10;
 
-export interface ChartPoint {
+interface ChartPoint {
   x: number;
   y: number;
   followsGap: boolean;

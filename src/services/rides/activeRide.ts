@@ -61,7 +61,7 @@ export function extendRide(
   if (!hasMoved) return { ...ride, sampleBuffer, standstillEnergyWh: energyWh };
 
   const { measurements } = ride;
-  const measuredStepM = isGap(step.since, frame.ts) ? 0 : step.distanceM;
+  const measuredStepM = followsGap ? 0 : step.distanceM;
   return {
     startedAt: ride.startedAt,
     lastMovedAt: Math.max(ride.lastMovedAt, frame.ts),

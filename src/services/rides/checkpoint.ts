@@ -27,9 +27,10 @@ export function advanceCheckpoint(
 ): { checkpoint: Checkpoint; finishedRides: Ride[] } {
   const { counters, step } = updateCounters(previous.counters, frame);
   const { ts, batteryPct } = frame;
-  const range = updateRange(previous.range, { ts, batteryPct, distanceM: step.distanceM });
-  const { recorder, finishedRides } = isRecordingEnabled
-    ? recordFrame(previous.recorder, frame, step)
-    : { recorder: null, finishedRides: [] };
+  const range = updateRange(previous.range, { ts, batteryPct, distanceM: step?.distanceM ?? 0 });
+  const { recorder, finishedRides } =
+    step && isRecordingEnabled
+      ? recordFrame(previous.recorder, frame, step)
+      : { recorder: previous.recorder, finishedRides: [] };
   return { checkpoint: { range, counters, recorder }, finishedRides };
 }

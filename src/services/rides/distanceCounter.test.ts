@@ -60,6 +60,17 @@ test('uses the odometer when the trip resets during a disconnect', () => {
   expect(replay.activeRide.distanceM).toBe(2200);
 });
 
+test('starts a ride before a disconnect in which it began and the trip reset', () => {
+  const replay = new TelemetryReplay();
+  const disconnectedAt = replay.ts;
+
+  replay.skipFrames(4 * MINUTE_MS, 1200);
+  replay.tripM = 400;
+  replay.rideDistance(100);
+
+  expect(replay.activeRide.startedAt).toBe(disconnectedAt);
+});
+
 test('uses the trip counter when the odometer jumps permanently', () => {
   const replay = new TelemetryReplay();
   replay.rideDistance(500);

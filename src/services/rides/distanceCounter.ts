@@ -25,12 +25,12 @@ export interface DistanceStep {
 
 /**
  * Measures distance with the trip counter, which counts metres, and checks it against the
- * odometer, which counts 100 m but never resets.
+ * odometer, which counts 100 m but never resets. `step` is `null` for an unconfirmed reading.
  */
 export function updateCounters(
   state: CounterState | null,
   frame: Telemetry,
-): { counters: CounterState; step: DistanceStep } {
+): { counters: CounterState; step: DistanceStep | null } {
   const reading = {
     ts: frame.ts,
     tripM: Math.round(frame.tripKm * 1000),
@@ -41,7 +41,7 @@ export function updateCounters(
   if (distanceM === null) {
     return {
       counters: { accepted, unconfirmed: reading },
-      step: { since: frame.ts, distanceM: 0 },
+      step: null,
     };
   }
   return {

@@ -24,7 +24,7 @@ const MAX_LEVEL_STEP_PCT = 10;
 const MIN_KM_PER_PCT = 0.05;
 const MAX_KM_PER_PCT = 2;
 
-export interface RangeReading {
+interface RangeReading {
   ts: Timestamp;
   batteryPct: number;
   /** The distance since the previous reading. */
