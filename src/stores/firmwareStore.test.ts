@@ -34,6 +34,17 @@ test('starts one job for a double tap', async () => {
   expect(getReceivedCommands(scooter, 'beginUpdate')).toHaveLength(1);
 });
 
+test('checks again when the app returns to the foreground', async () => {
+  const { services, getState } = await createUpdateHarness();
+  services.appLifecycle.setForeground(false);
+  services.server.withdrawRelease();
+
+  services.appLifecycle.setForeground(true);
+  await advanceTime();
+
+  expect(getState().check?.failure).toBe('noRelease');
+});
+
 test('ignores the result of a superseded check', async () => {
   const { services, getState } = await createUpdateHarness();
   services.server.delayMs = 60_000;

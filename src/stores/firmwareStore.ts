@@ -93,14 +93,19 @@ export function createFirmwareStore(
         void refreshPhoneBattery();
         const timer = setInterval(refreshPhoneBattery, PHONE_BATTERY_POLL_INTERVAL_MS);
         const { session } = sessionStore.getState();
-        const unsubscribe = session?.store.subscribe(({ connection, deviceInfo }) => {
+        const unsubscribeFromSession = session?.store.subscribe(({ connection, deviceInfo }) => {
           if (connection.status === 'connected' && deviceInfo) {
             resolveUnconfirmedJob(deviceInfo.firmwareVersion);
           }
         });
+        // The release or the network may have changed while the app was in the background.
+        const unsubscribeFromLifecycle = services.appLifecycle.subscribe((isInForeground) => {
+          if (isInForeground && !get().job) void get().checkForUpdate();
+        });
         return () => {
           clearInterval(timer);
-          unsubscribe?.();
+          unsubscribeFromSession?.();
+          unsubscribeFromLifecycle();
           resetState();
         };
       },

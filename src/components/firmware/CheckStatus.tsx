@@ -38,12 +38,13 @@ export function CheckStatus({ installedVersion, check }: CheckStatusProps): Reac
     <Screen
       title={text.title}
       footer={
-        <Button
-          label={text.checkAgain}
-          variant={check?.failure ? 'primary' : 'secondary'}
-          isLoading={!check}
-          onPress={checkForUpdate}
-        />
+        check && (
+          <Button
+            label={text.checkAgain}
+            variant={check.failure ? 'primary' : 'secondary'}
+            onPress={checkForUpdate}
+          />
+        )
       }
     >
       <Card>

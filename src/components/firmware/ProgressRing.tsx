@@ -9,11 +9,12 @@ import { toText } from '../../i18n/measurement';
 import { MAX_ATTEMPT_COUNT } from '../../services/firmware/updateJob';
 import { LARGE_FONT_SCALE, spacing } from '../../theme';
 import type { RunningFirmwareJob } from '../../types/firmware';
-import { MeasurementText, Spinner, Text } from '../ui';
+import { Spinner, Text } from '../ui';
 
+const MIN_RING_SIZE = 190;
 const MAX_RING_SIZE = 232;
 const RING_TO_WINDOW_HEIGHT_RATIO = 0.34;
-const MIN_RING_SIZE = 190;
+const FONT_TO_RING_RATIO = 0.24;
 const STROKE_WIDTH = 14;
 
 export function ProgressRing({ job }: { job: RunningFirmwareJob }): ReactElement {
@@ -21,7 +22,10 @@ export function ProgressRing({ job }: { job: RunningFirmwareJob }): ReactElement
   const { firmware: text } = useTranslations();
   const { formatDuration, formatPercent } = useFormatter();
   const preferredSize = useWindowDimensions().height * RING_TO_WINDOW_HEIGHT_RATIO;
+  const ringSize = Math.max(MIN_RING_SIZE, Math.min(MAX_RING_SIZE, preferredSize));
+  const fontSize = Math.round(ringSize * FONT_TO_RING_RATIO);
   const progressPct = Math.floor(job.progress * 100);
+  const percentage = formatPercent(progressPct);
 
   function getCaption(): string | null {
     if (job.isReconnecting) return text.attempt(job.attemptNumber, MAX_ATTEMPT_COUNT);
@@ -41,24 +45,25 @@ export function ProgressRing({ job }: { job: RunningFirmwareJob }): ReactElement
     >
       {/* The animated variant renders each frame on the JS thread, which also writes the packets. */}
       <CircularProgress
-        size={Math.max(MIN_RING_SIZE, Math.min(MAX_RING_SIZE, preferredSize))}
+        size={ringSize}
         width={STROKE_WIDTH}
         fill={job.progress * 100}
         rotation={0}
         lineCap="round"
-        tintColor={job.isReconnecting ? colors.warning : colors.primary}
+        tintColor={job.isReconnecting ? colors.warning : colors.primaryBright}
         backgroundColor={colors.outline}
       />
       <View style={[StyleSheet.absoluteFill, styles.content]}>
-        <MeasurementText
-          measurement={formatPercent(progressPct)}
-          variant="display"
-          unitVariant="title"
-        />
+        <View style={styles.percentage}>
+          <Text variant="hero" isTabular style={{ fontSize, lineHeight: fontSize + spacing.sm }}>
+            {percentage.value}
+          </Text>
+          <Text variant="title" color="foregroundSecondary" maxFontSizeMultiplier={1}>
+            {percentage.unit}
+          </Text>
+        </View>
         <View style={styles.caption}>
-          {job.state === 'verifying' ? (
-            <Spinner />
-          ) : (
+          {caption ? (
             <Text
               color="foregroundSecondary"
               align="center"
@@ -67,6 +72,10 @@ export function ProgressRing({ job }: { job: RunningFirmwareJob }): ReactElement
             >
               {caption}
             </Text>
+          ) : (
+            <View aria-hidden>
+              <Spinner />
+            </View>
           )}
         </View>
       </View>
@@ -81,5 +90,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingHorizontal: spacing.xl,
   },
+  percentage: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
   caption: { minHeight: spacing.xl },
 });

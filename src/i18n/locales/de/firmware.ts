@@ -85,7 +85,7 @@ export const firmware: Translations['firmware'] = {
       message: 'Er muss beim Update stillstehen.',
     },
     lock: {
-      title: 'Sperre zuerst den Roller',
+      title: 'Roller erst sperren',
       message: 'Er bleibt beim Update gesperrt.',
     },
     downloadFailed: {
