@@ -5,6 +5,7 @@ import { getBleManager } from './bleManager';
 import { assertBluetoothReady, toLinkError } from './linkErrors';
 import type { BluetoothAdapter } from '../../services/scooter/bluetoothAdapter';
 import type { ConnectOptions, ScooterLink } from '../../services/scooter/scooterLink';
+import { createTaskQueue, type EnqueueTask } from '../../utils/taskQueue';
 import { rejectOnAbort } from '../rejectOnAbort';
 
 const REQUESTED_MTU = 247;
@@ -43,22 +44,28 @@ async function runConnection(
 }
 
 export function createBleConnector(adapter: BluetoothAdapter): Pick<ScooterLink, 'connect'> {
-  // The library cancels by device ID, so a late cancel would end the next attempt.
-  const releaseByScooterId = new Map<string, Promise<void>>();
+  // The library cancels by device ID, so an attempt must wait for the previous one's cancel.
+  const queueByScooterId = new Map<string, EnqueueTask>();
 
   return {
-    connect(scooterId, options) {
-      const connection = new Promise<BleConnection>((resolve, reject) => {
-        const release = Promise.resolve(releaseByScooterId.get(scooterId))
+    async connect(scooterId, options) {
+      const { signal } = options;
+      const enqueueTask = queueByScooterId.get(scooterId) ?? createTaskQueue();
+      queueByScooterId.set(scooterId, enqueueTask);
+
+      const pendingConnection = new Promise<BleConnection>((resolve, reject) => {
+        enqueueTask(async () => {
           // Android reports a missing permission or a disabled radio as a generic failure.
-          .then(() => assertBluetoothReady(adapter))
-          .then(async () => {
-            if (!options.signal.aborted) await runConnection(scooterId, options, resolve);
-          })
-          .catch((error) => reject(toLinkError(error, 'connectionFailed')));
-        releaseByScooterId.set(scooterId, release);
+          await assertBluetoothReady(adapter);
+          if (!signal.aborted) await runConnection(scooterId, options, resolve);
+        }).catch(reject);
       });
-      return rejectOnAbort(connection, options.signal);
+
+      try {
+        return await rejectOnAbort(pendingConnection, signal);
+      } catch (error) {
+        throw toLinkError(error, 'connectionFailed');
+      }
     },
   };
 }
