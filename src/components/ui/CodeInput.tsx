@@ -152,8 +152,8 @@ const CELL_STYLE = {
   height: 60,
   margin: 0,
   borderRadius: 14,
-  borderWidth: 1.5,
-  borderBottomWidth: 1.5,
+  borderWidth: 2,
+  borderBottomWidth: 2,
   fontFamily: fontFamilies.medium,
   fontSize: 15,
 };

@@ -114,7 +114,7 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>): Re
 /** Keeps VoiceOver from reaching the screen behind the sheet. */
 function ModalContainer({ children }: PropsWithChildren): ReactElement {
   return (
-    <View aria-modal style={[StyleSheet.absoluteFill, styles.container]}>
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
       {children}
     </View>
   );

@@ -20,7 +20,7 @@ export function Spinner({ label, size = 'small', color = 'link' }: SpinnerProps)
     <ActivityIndicator
       accessible
       role="progressbar"
-      aria-label={label ?? common.loading}
+      accessibilityLabel={label ?? common.loading}
       size={size}
       color={colors[color]}
     />

@@ -6,6 +6,8 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import { Banner } from './Banner';
 import type { IconName } from './Icon';
+import { ThemeProvider } from '../../contexts/ThemeContext';
+import { useTheme } from '../../hooks/useTheme';
 import { radii, sizes, spacing, type Tone } from '../../theme';
 
 const MIN_VISIBILITY_MS = 4000;
@@ -26,14 +28,25 @@ export interface ToastContent {
   message: string;
 }
 
+/** A toast takes the opposite colour scheme, so that it stands out from the banners of a screen. */
+function ToastBanner({ tone, message }: ToastContent): ReactElement {
+  const { scheme } = useTheme();
+
+  return (
+    <ThemeProvider preference={scheme === 'dark' ? 'light' : 'dark'}>
+      <View style={styles.shadow}>
+        <Banner tone={tone} icon={TONE_ICONS[tone]} title={message} />
+      </View>
+    </ThemeProvider>
+  );
+}
+
 const TOAST_CONFIG: ToastConfig = {
   // The library keeps the last toast mounted off screen.
   themed: ({ props, isVisible }: ToastConfigParams<Partial<ToastContent>>) =>
     props.tone && props.message ? (
       <View aria-hidden={!isVisible} style={[styles.container, !isVisible && styles.hidden]}>
-        <View style={styles.shadow}>
-          <Banner tone={props.tone} icon={TONE_ICONS[props.tone]} title={props.message} />
-        </View>
+        <ToastBanner tone={props.tone} message={props.message} />
       </View>
     ) : null,
 };
