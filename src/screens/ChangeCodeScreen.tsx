@@ -8,7 +8,7 @@ import { type CodeField, useCodeChangeForm } from '../hooks/useCodeChangeForm';
 import { useLockoutRemainingMs } from '../hooks/useLockoutRemainingMs';
 import { useSessionState } from '../hooks/useSession';
 import { useTranslations } from '../hooks/useTranslations';
-import { validateCodeChange } from '../services/scooter/accessCode';
+import { type CodeChangeErrors, validateCodeChange } from '../services/scooter/accessCode';
 import { selectIsLive } from '../services/scooter/sessionState';
 import { spacing } from '../theme';
 
@@ -36,34 +36,43 @@ export function ChangeCodeScreen(): ReactElement {
     navigateBack();
   }, [status, recoveredCode, changeCode]);
 
-  /** Once `field` is valid, the focus moves to the first field that is not. */
-  function changeField(field: CodeField, value: string): void {
+  function focusFirstInvalidField(errors: CodeChangeErrors): void {
+    inputRefs[FIELDS.findIndex((field) => errors[field])]?.current?.focus();
+  }
+
+  function handleChange(field: CodeField, value: string): void {
     setValue(field, value);
     const errors = validateCodeChange({ ...values, [field]: value });
-    if (!errors[field]) inputRefs[FIELDS.findIndex((name) => errors[name])]?.current?.focus();
+    if (!errors[field]) focusFirstInvalidField(errors);
+  }
+
+  function handleSubmit(): void {
+    focusFirstInvalidField(validateCodeChange(values));
+    void submitForm();
   }
 
   return (
     <Screen
       title={changeCode.title}
       footer={
-        <Button
-          label={changeCode.submit}
-          disabled={!isLive || isLockedOut}
-          isLoading={status === 'submitting'}
-          onPress={() => void submitForm()}
-        />
+        <>
+          {isRecovering && (
+            <Banner tone="warning" icon="sync-outline" {...changeCode.unconfirmed} />
+          )}
+          {isLockedOut && <LockoutBanner remainingMs={lockoutRemainingMs} />}
+          <Button
+            label={changeCode.submit}
+            disabled={!isLive || isLockedOut}
+            isLoading={status === 'submitting'}
+            onPress={handleSubmit}
+          />
+        </>
       }
     >
-      {isRecovering ? (
-        <Banner tone="warning" icon="sync-outline" {...changeCode.unconfirmed} />
-      ) : (
-        <ConnectionNotice />
-      )}
+      {!isRecovering && <ConnectionNotice />}
       {recoveredCode === 'old' && (
         <Banner tone="warning" icon="key-outline" {...connection.recoveredCode.old} />
       )}
-      {isLockedOut && <LockoutBanner remainingMs={lockoutRemainingMs} />}
       <View style={styles.form}>
         <Text color="foregroundSecondary">{changeCode.introduction}</Text>
         {FIELDS.map((field, index) => (
@@ -73,8 +82,8 @@ export function ChangeCodeScreen(): ReactElement {
             label={changeCode.fields[field]}
             autoFocus={index === 0}
             value={values[field]}
-            onChange={(value) => changeField(field, value)}
-            onSubmit={() => void submitForm()}
+            onChange={(value) => handleChange(field, value)}
+            onSubmit={handleSubmit}
             error={getErrorMessage(field)}
             disabled={isLockedOut || isRecovering}
           />

@@ -1,15 +1,6 @@
 import type { ReactElement } from 'react';
 
-import {
-  Banner,
-  type IconName,
-  ListGroup,
-  ListRow,
-  Screen,
-  Section,
-  SwitchRow,
-} from '../components/ui';
-import { usePreferences } from '../hooks/usePreferences';
+import { Banner, type IconName, ListGroup, ListRow, Screen, Section } from '../components/ui';
 import { useTranslations } from '../hooks/useTranslations';
 import type { Translations } from '../i18n/locales/en';
 
@@ -35,7 +26,6 @@ const SENT_TOPICS: Topic[] = [
 
 export function PrivacyScreen(): ReactElement {
   const { privacy } = useTranslations();
-  const { preferences, updatePreferences } = usePreferences();
 
   function renderTopic({ name, icon }: Topic): ReactElement {
     return <ListRow key={name} icon={icon} {...privacy.topics[name]} />;
@@ -45,15 +35,7 @@ export function PrivacyScreen(): ReactElement {
     <Screen title={privacy.title}>
       <Banner tone="success" icon="shield-checkmark-outline" {...privacy.summary} />
       <Section title={privacy.storedSection}>
-        <ListGroup>
-          {STORED_TOPICS.map(renderTopic)}
-          <SwitchRow
-            icon="stats-chart-outline"
-            title={privacy.recordRides}
-            value={preferences.isRideRecordingEnabled}
-            onChange={(isRideRecordingEnabled) => updatePreferences({ isRideRecordingEnabled })}
-          />
-        </ListGroup>
+        <ListGroup>{STORED_TOPICS.map(renderTopic)}</ListGroup>
       </Section>
       <Section title={privacy.sentSection}>
         <ListGroup>{SENT_TOPICS.map(renderTopic)}</ListGroup>

@@ -36,7 +36,7 @@ export const privacy: Translations['privacy'] = {
     rides: {
       title: 'Fahrten und gelernte Reichweite',
       subtitle:
-        'Von Backups ausgenommen und gelöscht, wenn du den Roller entfernst. Du kannst die Aufzeichnung ausschalten.',
+        'Von Backups ausgenommen und gelöscht, wenn du den Roller entfernst. Unter „Fahrten“ kannst du die Aufzeichnung ausschalten.',
     },
     firmwareCheck: {
       title: 'Firmware-Abfrage',
@@ -51,5 +51,4 @@ export const privacy: Translations['privacy'] = {
       subtitle: 'Fehlertext und App-Version. Keine Kennungen, Codes oder Standorte.',
     },
   },
-  recordRides: 'Fahrten aufzeichnen',
 };

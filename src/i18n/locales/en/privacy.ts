@@ -33,7 +33,7 @@ export const privacy = {
     rides: {
       title: 'Rides and learned range',
       subtitle:
-        'Left out of backups, and deleted when you forget the scooter. You can switch recording off.',
+        'Left out of backups, and deleted when you forget the scooter. You can switch recording off under Rides.',
     },
     firmwareCheck: {
       title: 'Firmware check',
@@ -48,5 +48,4 @@ export const privacy = {
       subtitle: 'The error text and the app version. No identifiers, codes or locations.',
     },
   },
-  recordRides: 'Record rides',
 };

@@ -15,7 +15,7 @@ export const rideTuning = {
   zeroStartHint: 'Pull away without pushing off',
   notRead: {
     title: 'Waiting for your scooter',
-    message: 'Its ride settings appear here once it is connected.',
+    message: 'Throttle, brake and the other ride settings appear here once it is connected.',
   },
   unsupported: {
     title: 'Nothing to tune',

@@ -10,7 +10,7 @@ export const settings = {
     show: 'Show saved code',
     prompt: 'Confirm it’s you to see the scooter’s code',
     title: 'Your saved code',
-    message: 'Anyone who knows this code can unlock your scooter.',
+    message: 'Keep it to yourself. It unlocks your scooter.',
     pendingCode: 'Your last change is not confirmed yet. Try this new code first:',
     notSaved: 'This phone does not remember the code.',
     needsScreenLock: 'Set up a screen lock on this phone to see the code.',
