@@ -6,6 +6,7 @@ import { SimulatorPanel } from './SimulatorPanel';
 import { colorsByScheme, radii, spacing } from '../../src/theme';
 import type { Simulator } from '../simulator/simulator';
 
+// public/index.html repeats both sizes.
 const PHONE_SIZE = { width: 390, height: 844 };
 /** A phone in landscape is wide enough for two columns, but below this height. */
 const MIN_WIDE_WINDOW = { width: 840, height: 560 };
@@ -24,9 +25,7 @@ export function SimulatorLayout({ simulator, children }: SimulatorLayoutProps): 
   return (
     <SafeAreaProvider>
       <View style={styles.window}>
-        <View testID="app-frame" style={styles.app}>
-          {children}
-        </View>
+        <View style={styles.app}>{children}</View>
         <SafeAreaView
           role="complementary"
           aria-label="Simulator"

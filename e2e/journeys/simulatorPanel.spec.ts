@@ -1,5 +1,8 @@
+import { spacing } from '../../src/theme/geometry';
 import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
+
+const PHONE_WIDTH = 390;
 
 async function getDisplayedSpeedKmh(app: AppDriver) {
   return parseFloat(await app.getReading('Speed').innerText());
@@ -39,4 +42,24 @@ test('Reset returns the app to its first launch', async ({ app, page }) => {
   await app.pressButton('Reset scooters and app data');
 
   await expect(page.getByText('Connect over Bluetooth')).toBeVisible();
+});
+
+test.describe('in a wide window', () => {
+  test.use({ viewport: { width: 1366, height: 900 }, safeAreaInsets: {}, deviceScaleFactor: 1 });
+
+  test('the Dashboard has its portrait layout', async ({ page }) => {
+    const lockButtonBox = await page
+      .getByRole('button', { name: 'Lock', exact: true })
+      .boundingBox();
+
+    expect(lockButtonBox?.width).toBe(PHONE_WIDTH - 2 * spacing.lg);
+  });
+
+  test('a sheet opens inside the app frame', async ({ app, page }) => {
+    await app.updateScooter({ speedKmh: 2 });
+
+    await app.pressButton('Lock');
+
+    await expect(page.getByRole('button', { name: 'Lock scooter' })).toBeInViewport({ ratio: 1 });
+  });
 });

@@ -4,9 +4,9 @@ import { test } from '../support/fixtures';
 import { COMMUTER, LONGEST_NICKNAME } from '../support/seedStorage';
 
 test.describe('Dashboard', { tag: '@landscape' }, () => {
-  test('live values', async ({ app, translations: { connection }, saveScreenshot }) => {
+  test('live values', async ({ app, translations: { rides }, saveScreenshot }) => {
     await app.launch({ scooters: [{ ...COMMUTER, speedKmh: 15.2, powerW: 310 }] });
-    await app.waitForText(connection.statuses.connected);
+    await app.waitForText(rides.range.learning);
     await saveScreenshot('riding');
 
     await app.updateScooter({ speedKmh: 0, locked: true });
@@ -16,30 +16,32 @@ test.describe('Dashboard', { tag: '@landscape' }, () => {
     await saveScreenshot('hot-controller');
   });
 
-  test('factory code', async ({ app, translations: { dashboard }, saveScreenshot }) => {
+  test('factory code', async ({ app, translations: { dashboard, rides }, saveScreenshot }) => {
     await app.launch({ scooters: [{ ...COMMUTER, code: FACTORY_CODE, locked: true }] });
     await app.waitForText(dashboard.factoryCodeTitle);
+    await app.waitForText(rides.range.learning);
     await saveScreenshot('factory-code');
   });
 
-  test('extreme values', async ({ app, translations: { dashboard }, saveScreenshot }) => {
+  test('extreme values', async ({ app, translations: { dashboard, rides }, saveScreenshot }) => {
     const scooter = { ...SAMPLE_SCOOTERS.premiumB, code: COMMUTER.code, zeroStart: true };
     const distances = { tripM: 123_400, totalM: 12_345_600 };
     await app.launch({ scooters: [{ ...scooter, ...distances, nickname: LONGEST_NICKNAME }] });
-    await app.waitForText(dashboard.zeroStart);
+    await app.waitForText(rides.range.learning);
     await app.updateScooter({ speedKmh: 8.4, currentA: -12.5, boardTempC: -15.5, batteryPct: 4 });
     await saveScreenshot('minimum-values');
 
     await app.updateScooter({ speedKmh: 48.8, powerW: 2480, boardTempC: 104.5, batteryPct: 100 });
+    await app.getReading(dashboard.tiles.totalKm).evaluate((tile) => tile.scrollIntoView(false));
     await saveScreenshot('maximum-values');
   });
 
-  test('imperial units', async ({ app, translations: { connection }, saveScreenshot }) => {
+  test('imperial units', async ({ app, translations: { rides }, saveScreenshot }) => {
     await app.launch({
       scooters: [{ ...COMMUTER, speedKmh: 15.2 }],
       preferences: { distanceUnit: 'mi', temperatureUnit: 'fahrenheit' },
     });
-    await app.waitForText(connection.statuses.connected);
+    await app.waitForText(rides.range.learning);
     await saveScreenshot('imperial-units');
   });
 
@@ -74,6 +76,8 @@ test.describe('Dashboard', { tag: '@landscape' }, () => {
     await saveScreenshot('reconnecting');
 
     await page.clock.fastForward(120_000);
+    // Times out the attempt that was scheduled within the limit.
+    await page.clock.fastForward(10_000);
     await app.waitForText(common.retry);
     await saveScreenshot('reconnection-stopped');
   });
