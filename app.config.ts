@@ -14,9 +14,9 @@ const USAGE_DESCRIPTIONS = {
   },
   de: {
     NSBluetoothAlwaysUsageDescription:
-      'Voltdeck nutzt Bluetooth, um deinen Scooter zu finden, seine Live-Werte anzuzeigen und ihn zu sperren.',
+      'Voltdeck nutzt Bluetooth, um deinen Roller zu finden, seine Live-Werte anzuzeigen und ihn zu sperren.',
     NSFaceIDUsageDescription:
-      'Voltdeck nutzt Face ID, bevor dein gespeicherter Scooter-Code angezeigt wird.',
+      'Voltdeck nutzt Face ID, bevor dein gespeicherter Roller-Code angezeigt wird.',
   },
 };
 

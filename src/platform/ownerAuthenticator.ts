@@ -5,14 +5,9 @@ import type { OwnerAuthenticator } from '../services/phone';
 export function createOwnerAuthenticator(): OwnerAuthenticator {
   return {
     async authenticateOwner(promptMessage) {
-      try {
-        if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'unavailable';
-        const { success } = await authenticateAsync({ promptMessage });
-        return success ? 'authenticated' : 'rejected';
-      } catch {
-        // Android rejects when it has no activity to show the prompt in.
-        return 'rejected';
-      }
+      if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'unavailable';
+      const { success } = await authenticateAsync({ promptMessage });
+      return success ? 'authenticated' : 'rejected';
     },
   };
 }
