@@ -44,6 +44,17 @@ describe('learning', () => {
     expect(replay.rangeKm).toBeNull();
   });
 
+  test('does not mistake a rising load for consumption', () => {
+    const replay = new TelemetryReplay();
+
+    for (let index = 0; index < 12; index += 1) {
+      replay.rideDistance(25, { sagPct: index });
+      replay.rideDistance(25, { sagPct: index + 6 });
+    }
+
+    expect(replay.rangeKm).toBeNull();
+  });
+
   test.each([15, 45, 120])('learns a full range of %d km within 5 percent', (fullRangeKm) => {
     const replay = new TelemetryReplay();
 

@@ -15,6 +15,8 @@ const SMOOTHING_TIME_CONSTANT_MS = 60_000;
 const HALF_LIFE_PCT = 25;
 const MIN_LEARNING_DISTANCE_KM = 0.5;
 const MIN_LEARNING_USED_PCT = 2;
+/** Sag alone can lower the level by its full spread, so the used points must clearly exceed it. */
+const MIN_USED_TO_SAG_RATIO = 1.5;
 /** Learning pauses when the level has not fallen over the distance that normally uses this much. */
 const MAX_PLATEAU_PCT = 4;
 /** The plateau limit is at least this, also before the first estimate. */
@@ -165,7 +167,7 @@ function updateKmPerPct(state: RangeState): RangeState {
   const { distanceKm, usedPct } = getTotalConsumption(state);
   const hasEnoughData =
     distanceKm >= MIN_LEARNING_DISTANCE_KM &&
-    usedPct >= Math.max(MIN_LEARNING_USED_PCT, state.sagPct);
+    usedPct >= Math.max(MIN_LEARNING_USED_PCT, MIN_USED_TO_SAG_RATIO * state.sagPct);
   if (!hasEnoughData) return state;
   const kmPerPct = Math.min(MAX_KM_PER_PCT, Math.max(MIN_KM_PER_PCT, distanceKm / usedPct));
   return { ...state, kmPerPct };
