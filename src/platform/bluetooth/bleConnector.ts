@@ -5,7 +5,7 @@ import { getBleManager } from './bleManager';
 import { assertBluetoothReady, toLinkError } from './linkErrors';
 import type { BluetoothAdapter } from '../../services/scooter/bluetoothAdapter';
 import type { ConnectOptions, ScooterLink } from '../../services/scooter/scooterLink';
-import { createTaskQueue, type EnqueueTask } from '../../utils/taskQueue';
+import { createTaskQueue } from '../../utils/taskQueue';
 import { rejectOnAbort } from '../rejectOnAbort';
 
 const REQUESTED_MTU = 247;
@@ -45,7 +45,7 @@ async function runConnection(
 
 export function createBleConnector(adapter: BluetoothAdapter): Pick<ScooterLink, 'connect'> {
   // The library cancels by device ID, so an attempt must wait for the previous one's cancel.
-  const queueByScooterId = new Map<string, EnqueueTask>();
+  const queueByScooterId = new Map<string, ReturnType<typeof createTaskQueue>>();
 
   return {
     async connect(scooterId, options) {
