@@ -11,8 +11,6 @@ type SpokenUnits = Translations['common']['spokenUnits'];
 /** Every parameter is metric; every result is in the rider's units. */
 export interface MeasurementFormatter {
   convertSpeed: (speedKmh: number) => number;
-  convertDistance: (distanceKm: number) => number;
-  convertTemperature: (temperatureC: number) => number;
 
   // `fractionDigits` defaults to 1.
   formatSpeed: (speedKmh: number, fractionDigits?: number) => Measurement;
@@ -86,8 +84,6 @@ export function createMeasurementFormatter(
 
   return {
     convertSpeed: convertDistance,
-    convertDistance,
-    convertTemperature,
     formatNumber,
     formatDuration,
     formatSpeed: (speedKmh, digits = 1) =>

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../../hooks/useTheme';
+import { RESPONSE_LEVELS } from '../../services/scooter/scooterSchemas';
 
 const HEIGHT = 68;
 const INSET = 3;
-const LEVELS = [1, 2, 3, 4, 5];
 const LINEAR_LEVEL = 3;
 /** How far one level moves the curve's control point, as a fraction of the width and height. */
 const BEND_PER_LEVEL = 0.2;
@@ -34,7 +34,7 @@ export function ResponseCurves({ selectedLevel, isMuted }: ResponseCurvesProps):
       style={styles.container}
     >
       <Svg width={width} height={HEIGHT} fill="none" strokeLinecap="round">
-        {LEVELS.map((level) => (
+        {RESPONSE_LEVELS.map((level) => (
           <Path
             key={level}
             d={createCurvePath(level, width)}

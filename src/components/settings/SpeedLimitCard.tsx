@@ -8,11 +8,11 @@ import { useScooterSetting } from '../../hooks/useScooterSetting';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslations } from '../../hooks/useTranslations';
 import { toSpokenText } from '../../i18n/measurement';
+import { SPEED_LIMIT_STEP_KMH } from '../../services/scooter/scooterSchemas';
 import { LARGE_FONT_SCALE, sizes, spacing } from '../../theme';
 import type { DeviceInfo } from '../../types/scooter';
 import { Card, ListGroup, ListRow, MeasurementText, Spinner, Text } from '../ui';
 
-const STEP_KMH = 5;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function SpeedLimitCard({ min, max }: DeviceInfo['maxSpeedRange']): ReactElement {
@@ -43,8 +43,8 @@ export function SpeedLimitCard({ min, max }: DeviceInfo['maxSpeedRange']): React
   const displayedKmh = draggedKmh ?? value;
   const limit = formatSpeed(displayedKmh, distanceUnit === 'km' ? 0 : 1);
   const stepsKmh = Array.from(
-    { length: (max - min) / STEP_KMH + 1 },
-    (_, index) => min + index * STEP_KMH,
+    { length: (max - min) / SPEED_LIMIT_STEP_KMH + 1 },
+    (_, index) => min + index * SPEED_LIMIT_STEP_KMH,
   );
 
   async function writeLimit(limitKmh: number): Promise<void> {
@@ -55,7 +55,9 @@ export function SpeedLimitCard({ min, max }: DeviceInfo['maxSpeedRange']): React
   }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    const limitKmh = displayedKmh + (nativeEvent.actionName === 'increment' ? STEP_KMH : -STEP_KMH);
+    const limitKmh =
+      displayedKmh +
+      (nativeEvent.actionName === 'increment' ? SPEED_LIMIT_STEP_KMH : -SPEED_LIMIT_STEP_KMH);
     if (!disabled && stepsKmh.includes(limitKmh)) void writeLimit(limitKmh);
   }
 
@@ -92,7 +94,7 @@ export function SpeedLimitCard({ min, max }: DeviceInfo['maxSpeedRange']): React
             value={displayedKmh}
             minimumValue={min}
             maximumValue={max}
-            step={STEP_KMH}
+            step={SPEED_LIMIT_STEP_KMH}
             disabled={disabled}
             tapToSeek
             hitSlop={spacing.xs}

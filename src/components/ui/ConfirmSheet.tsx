@@ -15,7 +15,6 @@ interface ConfirmSheetProps {
   message: string;
   confirmLabel: string;
   onConfirm: () => void;
-  cancelLabel?: string;
   isDestructive?: boolean;
   isLoading?: boolean;
 }
@@ -25,7 +24,6 @@ export function ConfirmSheet({
   onClose,
   confirmLabel,
   onConfirm,
-  cancelLabel,
   isDestructive = false,
   isLoading = false,
   ...headerProps
@@ -41,7 +39,7 @@ export function ConfirmSheet({
         isLoading={isLoading}
         onPress={onConfirm}
       />
-      <Button label={cancelLabel ?? common.cancel} variant="secondary" onPress={onClose} />
+      <Button label={common.cancel} variant="secondary" onPress={onClose} />
     </Sheet>
   );
 }

@@ -13,8 +13,6 @@ export interface ScreenHeaderProps {
   hasLargeTitle?: boolean;
   /** Defaults to true with a centred title and to false with a large one. */
   hasBackButton?: boolean;
-  /** Defaults to `navigateBack`. */
-  onBack?: () => void;
   /** Usually an `IconButton`. */
   headerAction?: ReactNode;
 }
@@ -32,14 +30,15 @@ export function ScreenHeader({
   title,
   hasLargeTitle = false,
   hasBackButton = !hasLargeTitle,
-  onBack = navigateBack,
   headerAction,
 }: ScreenHeaderProps): ReactElement {
   const { common } = useTranslations();
 
   return (
     <View style={styles.header}>
-      {hasBackButton && <IconButton icon="chevron-back" label={common.back} onPress={onBack} />}
+      {hasBackButton && (
+        <IconButton icon="chevron-back" label={common.back} onPress={navigateBack} />
+      )}
       {!hasBackButton && !hasLargeTitle && <View style={styles.slot} />}
       <Text
         role="heading"

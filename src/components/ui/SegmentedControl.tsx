@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
 import { useTheme } from '../../hooks/useTheme';
-import { radii, sizes, spacing } from '../../theme';
+import { LARGE_FONT_SCALE, radii, sizes, spacing } from '../../theme';
 
 const SEGMENT_INSET = 3;
 
@@ -58,6 +58,7 @@ export function SegmentedControl<Value extends string | number>({
                   color={isSelected ? selectedColor : 'foregroundSecondary'}
                   numberOfLines={1}
                   adjustsFontSizeToFit
+                  maxFontSizeMultiplier={LARGE_FONT_SCALE}
                 >
                   {option.label}
                 </Text>

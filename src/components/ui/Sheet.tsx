@@ -6,12 +6,14 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import {
+  createContext,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
   useEffect,
   useLayoutEffect,
   useRef,
+  useState,
 } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,6 +22,9 @@ import { Text } from './Text';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslations } from '../../hooks/useTranslations';
 import { radii, sizes, spacing } from '../../theme';
+
+/** True inside a sheet until its opening animation has ended. */
+export const SheetOpeningContext = createContext(false);
 
 interface SheetProps {
   isOpen: boolean;
@@ -43,6 +48,7 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>): Re
   const { width } = useSafeAreaFrame();
   const modalRef = useRef<BottomSheetModal>(null);
   const isClosingRef = useRef(false);
+  const [isOpening, setIsOpening] = useState(true);
 
   useLayoutEffect(() => {
     const modal = modalRef.current;
@@ -87,6 +93,7 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>): Re
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      onChange={() => setIsOpening(false)}
       onDismiss={handleDismiss}
       style={{ marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2) }}
     >
@@ -104,7 +111,7 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>): Re
               {title}
             </Text>
           )}
-          {children}
+          <SheetOpeningContext value={isOpening}>{children}</SheetOpeningContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

@@ -48,7 +48,7 @@ export function StatTile({
   const [width, setWidth] = useState(MIN_REGULAR_WIDTH);
 
   const tokens = VARIANT_TOKENS[variant];
-  const isCompact = width < MIN_REGULAR_WIDTH;
+  const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
   const paddingHorizontal = isCompact ? spacing.sm : spacing.md;
   const { value, unit } = measurement ?? PLACEHOLDER;
   const fontSize = getStatValueFontSize(

@@ -1,8 +1,9 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useContext, useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { FieldError } from './FieldError';
+import { SheetOpeningContext } from './Sheet';
 import { Text } from './Text';
 import { useTheme } from '../../hooks/useTheme';
 import { fontFamilies, radii, sizes, spacing, typography } from '../../theme';
@@ -17,11 +18,24 @@ interface TextFieldProps extends Omit<
   error?: string | null;
 }
 
-export function TextField({ label, onChange, error, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  onChange,
+  error,
+  autoFocus = false,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const enclosingSheet = useBottomSheetInternal(true);
+  const isSheetOpening = useContext(SheetOpeningContext);
+  const inputRef = useRef<TextInput>(null);
   const validBorderColor = isFocused ? colors.primary : colors.outline;
+
+  // Focusing a field that is still off screen would scroll its ancestors to reveal it.
+  useEffect(() => {
+    if (autoFocus && !isSheetOpening) inputRef.current?.focus();
+  }, [autoFocus, isSheetOpening]);
 
   // A sheet avoids the keyboard only while it has a target. This is the library's documented
   // integration for a custom input.
@@ -36,6 +50,7 @@ export function TextField({ label, onChange, error, ...inputProps }: TextFieldPr
         {label}
       </Text>
       <TextInput
+        ref={inputRef}
         aria-label={label}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}

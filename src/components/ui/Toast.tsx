@@ -23,7 +23,7 @@ const TONE_ICONS: Record<ToastTone, IconName> = {
   danger: 'alert-circle',
 };
 
-export interface ToastContent {
+interface ToastContent {
   tone: ToastTone;
   message: string;
 }

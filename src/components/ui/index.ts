@@ -26,4 +26,4 @@ export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { TintedIcon } from './TintedIcon';
-export { showToast, type ToastContent, ToastHost } from './Toast';
+export { showToast, ToastHost } from './Toast';
