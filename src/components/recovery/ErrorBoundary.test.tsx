@@ -6,7 +6,7 @@ import { advanceAppTime, pressButton, renderConnectedApp } from '../../../test/r
 /** Every render that formats a number throws during the next 500 ms. */
 async function injectRenderError() {
   // React logs each error that a boundary catches.
-  jest.mocked(console.error).mockImplementation(() => {});
+  jest.spyOn(console, 'error').mockImplementation(() => {});
   const formatSpy = jest.spyOn(Intl.NumberFormat.prototype, 'format' as never, 'get');
   formatSpy.mockImplementation(() => {
     throw new Error('Simulated render error');

@@ -2,8 +2,8 @@ import type { Precondition } from '../../types/firmware';
 import type { Telemetry } from '../../types/scooter';
 import type { PhoneBattery } from '../phone';
 
-export const MIN_SCOOTER_BATTERY_PCT = 50;
-export const MIN_PHONE_BATTERY_PCT = 20;
+const MIN_SCOOTER_BATTERY_PCT = 50;
+const MIN_PHONE_BATTERY_PCT = 20;
 
 // `standstill` precedes `lock`, because a moving scooter cannot be locked.
 const PRECONDITIONS: readonly Precondition[] = [

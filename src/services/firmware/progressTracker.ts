@@ -3,7 +3,7 @@ import type { FirmwareJob } from '../../types/firmware';
 const REPORT_INTERVAL_MS = 100;
 const MIN_MEASUREMENT_MS = 1000;
 
-export type Progress = Pick<FirmwareJob, 'progress' | 'remainingSeconds'>;
+type Progress = Pick<FirmwareJob, 'progress' | 'remainingSeconds'>;
 
 /**
  * Returns a function that takes the completed byte count. `onReport` is called at once, at

@@ -10,7 +10,7 @@ export type TransferConnection = Pick<
   'mtu' | 'signal' | 'writeFirmwareData' | 'subscribeToFirmwareAcks'
 >;
 
-export interface TransferOptions {
+interface TransferOptions {
   /** The number of bytes that the scooter already holds. */
   offset: number;
   /** The maximum number of unacknowledged bytes. */
@@ -18,7 +18,7 @@ export interface TransferOptions {
   onProgress?(acknowledgedBytes: number): void;
 }
 
-export type TransferResult = 'completed' | 'stalled' | 'disconnected';
+type TransferResult = 'completed' | 'stalled' | 'disconnected';
 
 /** Sends `image` from `options.offset` until the scooter has acknowledged its last byte. */
 export function transferImage(
