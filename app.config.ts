@@ -51,6 +51,7 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
+  experiments: { typedRoutes: true },
   plugins: [
     'expo-router',
     'expo-local-authentication',
