@@ -57,7 +57,7 @@ describe('createOwnerAuthenticator', () => {
   ])('resolves to %s for phone state %j', async (expectedResult, phoneState) => {
     resetPhone(phoneState);
 
-    const authentication = createOwnerAuthenticator().authenticateOwner('Show code');
+    const authentication = createOwnerAuthenticator().authenticateOwner('Show code', 'Cancel');
 
     expect(await waitForResult(authentication)).toBe(expectedResult);
   });

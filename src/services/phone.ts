@@ -27,7 +27,7 @@ export interface SystemSettings {
 export type OwnerAuthenticationResult = 'authenticated' | 'rejected' | 'unavailable';
 
 export interface OwnerAuthenticator {
-  authenticateOwner(promptMessage: string): Promise<OwnerAuthenticationResult>;
+  authenticateOwner(promptMessage: string, cancelLabel: string): Promise<OwnerAuthenticationResult>;
 }
 
 export interface PhoneBattery {

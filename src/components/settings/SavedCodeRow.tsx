@@ -40,7 +40,7 @@ export function SavedCodeRow(): ReactElement {
       const savedCredentials = await session?.readSavedCode();
       if (!savedCredentials) return showToast({ tone: 'info', message: savedCode.notSaved });
 
-      const result = await ownerAuthenticator.authenticateOwner(savedCode.prompt);
+      const result = await ownerAuthenticator.authenticateOwner(savedCode.prompt, common.cancel);
       if (result === 'authenticated') setCredentials(savedCredentials);
       if (result === 'unavailable')
         showToast({ tone: 'warning', message: savedCode.needsScreenLock });
