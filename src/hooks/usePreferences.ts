@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
-import type { PreferencesState } from '../stores/preferencesStore';
 import { useStores } from './useAppContext';
+import type { PreferencesState } from '../stores/preferencesStore';
 
 export function usePreferences(): PreferencesState {
   return useStore(useStores().preferencesStore);

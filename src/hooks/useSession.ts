@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 
+import { useStores } from './useAppContext';
 import type { ScooterSession } from '../services/scooter/scooterSession';
 import { createSessionStateStore, type SessionState } from '../services/scooter/sessionState';
 import type { Scooter } from '../types/scooter';
-import { useStores } from './useAppContext';
 
 const EMPTY_SESSION_STORE = createSessionStateStore('');
 

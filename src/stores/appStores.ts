@@ -1,6 +1,3 @@
-import { type CrashReporter, startCrashReporter } from '../services/api/crashReporter';
-import type { Services } from '../services/services';
-import { createAppStorage } from '../services/storage/appStorage';
 import { createBluetoothStore, type BluetoothStore } from './bluetoothStore';
 import { createFirmwareStore, type FirmwareStore } from './firmwareStore';
 import { createPreferencesStore, type PreferencesStore } from './preferencesStore';
@@ -9,6 +6,9 @@ import { createSavedScootersStore, type SavedScootersStore } from './savedScoote
 import { createSessionStore, type SessionStore } from './sessionStore';
 import { createStorageFailureStore, type StorageFailureStore } from './storageFailureStore';
 import { createWarningStore, type WarningStore } from './warningStore';
+import { type CrashReporter, startCrashReporter } from '../services/api/crashReporter';
+import type { Services } from '../services/services';
+import { createAppStorage } from '../services/storage/appStorage';
 
 export interface AppStores {
   bluetoothStore: BluetoothStore;

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { PreferencesStore } from './preferencesStore';
 import type { BluetoothStatus } from '../services/scooter/bluetoothAdapter';
 import type { Services } from '../services/services';
 import type { Unsubscribe } from '../types/subscription';
-import type { PreferencesStore } from './preferencesStore';
 
 export type BluetoothAvailability = BluetoothStatus | 'notRequested' | 'checking';
 

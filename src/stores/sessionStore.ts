@@ -1,13 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { BluetoothStore } from './bluetoothStore';
+import type { SavedScootersStore } from './savedScootersStore';
 import { MODEL_NAMES } from '../services/scooter/models';
 import type { NearbyScooter } from '../services/scooter/scooterScan';
 import { ScooterSession, type SessionDependencies } from '../services/scooter/scooterSession';
 import type { ConnectionState } from '../services/scooter/sessionState';
 import type { ModelCode, Scooter } from '../types/scooter';
 import type { Unsubscribe } from '../types/subscription';
-import type { BluetoothStore } from './bluetoothStore';
-import type { SavedScootersStore } from './savedScootersStore';
 
 export interface SessionSelection {
   session: ScooterSession | null;

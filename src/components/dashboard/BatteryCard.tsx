@@ -6,12 +6,10 @@ import { useSessionState } from '../../hooks/useSession';
 import { useSpokenReading } from '../../hooks/useSpokenReading';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslations } from '../../hooks/useTranslations';
+import { CRITICAL_BATTERY_PCT, LOW_BATTERY_PCT } from '../../services/rides/warningDetector';
 import { selectIsLive } from '../../services/scooter/sessionState';
 import { radii, spacing, type ColorToken } from '../../theme';
 import { Card, MeasurementText, Text } from '../ui';
-
-const LOW_BATTERY_PCT = 20;
-const CRITICAL_BATTERY_PCT = 10;
 
 function getChargeColor(batteryPct: number): ColorToken {
   if (batteryPct <= CRITICAL_BATTERY_PCT) return 'danger';

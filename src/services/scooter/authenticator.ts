@@ -1,10 +1,10 @@
-import type { AppStorage } from '../storage/appStorage';
 import { FACTORY_CODE } from './accessCode';
 import { isOutcomeUnknown, type ActionResult } from './actionResult';
 import { CredentialStore } from './credentialStore';
 import { Lockout } from './lockout';
 import type { ScooterConnection } from './scooterConnection';
 import type { CodeRequiredReason, SessionStateStore } from './sessionState';
+import type { AppStorage } from '../storage/appStorage';
 
 export type LoginOutcome = 'authenticated' | 'connectionFailed' | CodeRequiredReason;
 

@@ -1,8 +1,8 @@
 import Joi from 'joi';
 
+import { deviceInfoFields, scooterSettingsFields } from './scooterSchemas';
 import type { DeviceInfo, ScooterSettings } from '../../types/scooter';
 import { parseJson } from '../../utils/parseJson';
-import { deviceInfoFields, scooterSettingsFields } from './scooterSchemas';
 
 export type Command =
   | { op: 'auth'; code: string }

@@ -1,6 +1,6 @@
+import type { SessionStateStore } from './sessionState';
 import type { AuthAttempts } from '../../types/scooter';
 import type { AppStorage } from '../storage/appStorage';
-import type { SessionStateStore } from './sessionState';
 
 const FAILURES_PER_LOCKOUT = 5;
 const FIRST_LOCKOUT_MS = 60_000;

@@ -1,6 +1,6 @@
-import { TimeoutError, withTimeout } from '../../utils/withTimeout';
 import { ScooterConnection } from './scooterConnection';
 import { LinkError, type LinkConnection, type ScooterLink } from './scooterLink';
+import { TimeoutError, withTimeout } from '../../utils/withTimeout';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 const PAIRING_TIMEOUT_MS = 30_000;

@@ -1,6 +1,6 @@
-import type { Telemetry, Timestamp } from '../../types/scooter';
 import type { ActionErrorCode } from './actionResult';
 import type { SessionState } from './sessionState';
+import type { Telemetry, Timestamp } from '../../types/scooter';
 
 export const MAX_TELEMETRY_AGE_MS = 5_000;
 const MAX_LOCK_SPEED_KMH = 3;

@@ -1,6 +1,6 @@
-import type { Unsubscribe } from '../../types/subscription';
 import { decodeReply, encodeCommand, type Command, type Reply } from './commands';
 import type { LinkConnection, NotifyCharacteristic, ScooterLink } from './scooterLink';
+import type { Unsubscribe } from '../../types/subscription';
 
 export const REPLY_TIMEOUT_MS = 3_000;
 

@@ -1,10 +1,10 @@
-import type { RideSettings, Telemetry, Timestamp } from '../../types/scooter';
-import { waitForState } from '../../utils/waitForState';
 import type { ActionResult } from './actionResult';
 import { getFreshTelemetry, getLockRefusal, isAcknowledgementFresh } from './safetyRules';
 import { REPLY_TIMEOUT_MS, type ScooterConnection, type SendCommand } from './scooterConnection';
 import type { SessionStateStore, SettingName, SettingValues } from './sessionState';
 import { createSettingCommand, UNSUPPORTED_SETTINGS } from './settingCommands';
+import type { RideSettings, Telemetry, Timestamp } from '../../types/scooter';
+import { waitForState } from '../../utils/waitForState';
 
 type RiderTask = (sendCommand: SendCommand, telemetry: Telemetry) => Promise<ActionResult>;
 

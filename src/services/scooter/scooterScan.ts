@@ -1,7 +1,7 @@
-import type { Timestamp } from '../../types/scooter';
-import type { Unsubscribe } from '../../types/subscription';
 import { parseLocalName, type AdvertisedIdentity } from './localName';
 import type { Advertisement, LinkErrorKind, ScooterLink } from './scooterLink';
+import type { Timestamp } from '../../types/scooter';
+import type { Unsubscribe } from '../../types/subscription';
 
 const ADVERTISEMENT_TIMEOUT_MS = 6_000;
 const REFRESH_INTERVAL_MS = 1_000;

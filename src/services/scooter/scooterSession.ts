@@ -1,6 +1,5 @@
 import type { Unsubscribe } from '../../types/subscription';
 import type { AppLifecycle } from '../phone';
-import type { AppStorage } from '../storage/appStorage';
 import { validateCodeChange, type CodeChange } from './accessCode';
 import type { ActionResult } from './actionResult';
 import { Authenticator } from './authenticator';
@@ -16,6 +15,7 @@ import {
   type DisconnectReason,
   type SessionStateStore,
 } from './sessionState';
+import type { AppStorage } from '../storage/appStorage';
 
 /** After any other reason, only the rider starts a new attempt. */
 const RESUMABLE_REASONS: DisconnectReason[] = [

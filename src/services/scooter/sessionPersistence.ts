@@ -1,7 +1,7 @@
+import type { SessionStateStore } from './sessionState';
 import type { LockState } from '../../types/scooter';
 import type { Unsubscribe } from '../../types/subscription';
 import type { AppStorage } from '../storage/appStorage';
-import type { SessionStateStore } from './sessionState';
 
 /** Bounds the error of the stored `confirmedAt` if the app is killed. */
 const LOCK_STATE_SAVE_INTERVAL_MS = 30_000;

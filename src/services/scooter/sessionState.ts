@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { ConnectFailure } from './openConnection';
 import type {
   AuthAttempts,
   DeviceInfo,
@@ -8,7 +9,6 @@ import type {
   ScooterSettings,
   Telemetry,
 } from '../../types/scooter';
-import type { ConnectFailure } from './openConnection';
 
 export type DisconnectReason = ConnectFailure | 'background' | 'bluetoothUnavailable' | 'requested';
 

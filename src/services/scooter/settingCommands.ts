@@ -1,6 +1,6 @@
-import type { ScooterSettings } from '../../types/scooter';
 import type { Command } from './commands';
 import type { SettingName } from './sessionState';
+import type { ScooterSettings } from '../../types/scooter';
 
 /** The command that writes `settings[name]`, or `null` if the scooter does not support it. */
 export function createSettingCommand(name: SettingName, settings: ScooterSettings): Command | null {

@@ -1,7 +1,7 @@
 import Joi from 'joi';
 
-import { parseJson } from '../../utils/parseJson';
 import type { EnumerableKeyValueStorage, KeyValueStorage } from './keyValueStorage';
+import { parseJson } from '../../utils/parseJson';
 
 const FORMAT_VERSION = 1;
 
