@@ -57,7 +57,13 @@ export default defineConfig<PhoneOptions>({
         safeAreaInsets: { left: 47, right: 47, bottom: 21 },
       },
     },
-    { name: 'benchmark', testDir: 'bench/dashboard', testMatch: 'run.ts', timeout: 30 * 60_000 },
+    {
+      name: 'benchmark',
+      testDir: 'bench/dashboard',
+      testMatch: 'run.ts',
+      timeout: 30 * 60_000,
+      workers: 1,
+    },
   ],
   webServer: [
     {

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { version } from '../package.json';
 import { createDevUpdateServices, type DevUpdateServices } from './firmware/devUpdateServices';
 import { createDevRideDatabase, type DevRideDatabase } from './rides/devRideDatabase';
 import { createPhoneStorages } from './simulator/phoneStorages';
@@ -8,7 +9,6 @@ import {
   createSimulatedSystemSettings,
   type SimulatedSystemSettings,
 } from './simulator/systemSettings';
-import { version } from '../package.json';
 import type { Services } from '../src/services/services';
 import {
   createFakeBluetoothAdapter,

@@ -14,11 +14,11 @@ const CHROMIUM_COMMANDS = [
 ];
 
 export function findChromiumPath(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
   const candidatePaths = CHROMIUM_COMMANDS.flatMap((command) =>
-    PATH.split(path.delimiter).map((directory) => path.join(directory, command)),
+    directories.map((directory) => path.join(directory, command)),
   );
-  const executablePath = CHROMIUM_PATH ?? candidatePaths.find(existsSync);
+  const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
   if (!executablePath) {
     throw new Error(`PATH contains none of ${CHROMIUM_COMMANDS.join(', ')}: set CHROMIUM_PATH`);
   }

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { test as baseTest, expect } from '@playwright/test';
+import { test as baseTest, type CDPSession, expect } from '@playwright/test';
 
 import { AppDriver } from './AppDriver';
 import { waitForStableDom } from './waitForStableDom';
@@ -18,6 +18,7 @@ export interface PhoneOptions {
 
 interface Fixtures {
   app: AppDriver;
+  devTools: CDPSession;
   /** The app's text in the project's language. */
   translations: Translations;
   /** Writes `screenshots/<test file>/<stateName>.<variant>.png` for each variant. */
@@ -30,8 +31,11 @@ export const test = baseTest.extend<PhoneOptions & Fixtures>({
   safeAreaInsets: [{}, { option: true }],
   screenshotVariants: [{}, { option: true }],
 
-  async app({ page, context, safeAreaInsets }, provideFixture) {
-    const devTools = await context.newCDPSession(page);
+  async devTools({ page, context }, provideFixture) {
+    await provideFixture(await context.newCDPSession(page));
+  },
+
+  async app({ page, devTools, safeAreaInsets }, provideFixture) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
     await provideFixture(new AppDriver(page));
   },
