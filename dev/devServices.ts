@@ -42,6 +42,7 @@ export function createDevServices(scooters: readonly FakeScooter[]): DevServices
     ownerAuthenticator: fakePhone.createFakeOwnerAuthenticator(),
     rideDatabase: createDevRideDatabase(),
     scooterLink: injectScanFault(scooterLink),
+    systemAppearance: fakePhone.createFakeSystemAppearance(),
     systemSettings: createSimulatedSystemSettings(bluetoothAdapter, scooterLink),
     uncaughtErrors: fakePhone.createFakeUncaughtErrors(),
     wakeLock: fakePhone.createFakeWakeLock(),

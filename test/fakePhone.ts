@@ -7,6 +7,7 @@ import type {
   OwnerAuthenticationResult,
   OwnerAuthenticator,
   PhoneBattery,
+  SystemAppearance,
   SystemSettings,
   SystemSettingsPage,
   UncaughtErrors,
@@ -59,6 +60,15 @@ export function createFakeWakeLock(): FakeWakeLock {
       };
     },
   };
+}
+
+export interface FakeSystemAppearance extends SystemAppearance {
+  readonly appliedThemes: string[];
+}
+
+export function createFakeSystemAppearance(): FakeSystemAppearance {
+  const appliedThemes: string[] = [];
+  return { appliedThemes, applyTheme: (theme) => appliedThemes.push(theme) };
 }
 
 export interface FakeSystemSettings extends SystemSettings {

@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { announceMessage } from '../utils/announceMessage';
 
 /** Has the screen reader speak `message` on mount and whenever it changes. */
 export function useAnnouncement(message: string | null | undefined): void {
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      announceMessage(message);
     }
   }, [message]);
 }

@@ -12,6 +12,7 @@ import { createOwnerAuthenticator } from './ownerAuthenticator';
 import { createPhoneBattery } from './phoneBattery';
 import { createSecureStorage } from './secureStorage';
 import { createSqliteDatabaseFile } from './sqliteDatabaseFile';
+import { createSystemAppearance } from './systemAppearance';
 import { createSystemSettings } from './systemSettings';
 import { createUncaughtErrors } from './uncaughtErrors';
 import { createWakeLock } from './wakeLock';
@@ -34,6 +35,7 @@ export function createNativeServices(): Services {
     rideDatabase: createSqliteDatabaseFile('rides.db'),
     scooterLink: createBleScooterLink(bluetoothAdapter),
     secureStorage: createSecureStorage(),
+    systemAppearance: createSystemAppearance(),
     systemSettings: createSystemSettings(),
     uncaughtErrors: createUncaughtErrors(),
     wakeLock: createWakeLock(),

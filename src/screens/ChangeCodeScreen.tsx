@@ -57,7 +57,7 @@ export function ChangeCodeScreen(): ReactElement {
       footer={
         <>
           {isRecovering && (
-            <Banner tone="warning" icon="sync-outline" {...changeCode.unconfirmed} />
+            <Banner isAnnounced tone="warning" icon="sync-outline" {...changeCode.unconfirmed} />
           )}
           {isLockedOut && <LockoutBanner remainingMs={lockoutRemainingMs} />}
           <Button
@@ -71,7 +71,7 @@ export function ChangeCodeScreen(): ReactElement {
     >
       {!isRecovering && <ConnectionNotice />}
       {recoveredCode === 'old' && (
-        <Banner tone="warning" icon="key-outline" {...connection.recoveredCode.old} />
+        <Banner isAnnounced tone="warning" icon="key-outline" {...connection.recoveredCode.old} />
       )}
       <View style={styles.form}>
         <Text color="foregroundSecondary">{changeCode.introduction}</Text>

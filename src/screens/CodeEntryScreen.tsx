@@ -91,6 +91,7 @@ export function CodeEntryScreen(): ReactElement {
       {isLockedOut && <LockoutBanner remainingMs={lockoutRemainingMs} />}
       {error && error !== 'BAD_CODE' && (
         <Banner
+          isAnnounced
           tone="danger"
           icon="alert-circle-outline"
           title={getActionErrorMessage(error, translations)}

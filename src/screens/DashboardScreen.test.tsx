@@ -64,13 +64,13 @@ describe('values', () => {
 
   test('announces a lock change but no other frame', async () => {
     const { scooter } = await renderConnectedApp({ speedKmh: 2 });
-    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
 
     await advanceAppTime(2000);
     scooter.update({ speedKmh: 0, locked: true });
     await advanceAppTime(2000);
 
-    expect(announce.mock.calls).toEqual([['Locked']]);
+    expect(announce.mock.calls).toEqual([['Locked', { queue: true }]]);
   });
 });
 
@@ -100,6 +100,14 @@ describe('lock', () => {
     await pressButton('Lock scooter');
 
     expect(scooter.state.locked).toBe(true);
+  });
+
+  test('hides the Dashboard from screen readers during the confirmation', async () => {
+    await renderConnectedApp({ speedKmh: 2.1 });
+
+    await pressButton('Lock');
+
+    expect(screen.queryByRole('button', { name: 'Settings' })).toBeNull();
   });
 
   test('checks the speed again on confirmation', async () => {

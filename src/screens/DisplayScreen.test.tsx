@@ -23,6 +23,14 @@ describe('DisplayScreen', () => {
     expect(screen.getByText('Display and units')).toHaveStyle({ color: colors.foreground });
   });
 
+  it('applies the theme to the system', async () => {
+    const { services } = await renderConnectedApp({}, '/display');
+
+    await pressControl('radio', 'Dark');
+
+    expect(services.systemAppearance.appliedThemes.at(-1)).toBe('dark');
+  });
+
   it('applies the language', async () => {
     await renderConnectedApp({}, '/display');
 

@@ -1,12 +1,12 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { NativeTheme } from '../components/navigation/NativeTheme';
 import { RootNavigator } from '../components/navigation/RootNavigator';
 import { ErrorBoundary } from '../components/recovery/ErrorBoundary';
-import { ToastHost } from '../components/ui';
+import { SheetHost, ToastHost } from '../components/ui';
 import { LocaleProvider } from '../contexts/LocaleContext';
 import { ThemeProvider } from '../contexts/ThemeContext';
 import { useStores } from '../hooks/useAppContext';
@@ -33,9 +33,11 @@ export function RootLayout(): ReactElement | null {
           temperatureUnit={temperatureUnit}
         >
           <ErrorBoundary crashReporter={crashReporter}>
-            <BottomSheetModalProvider>
-              <RootNavigator />
-            </BottomSheetModalProvider>
+            <SheetHost>
+              <NativeTheme>
+                <RootNavigator />
+              </NativeTheme>
+            </SheetHost>
           </ErrorBoundary>
           <ToastHost />
         </LocaleProvider>

@@ -1,3 +1,4 @@
+import type { Preferences } from '../types/preferences';
 import type { Unsubscribe } from '../types/subscription';
 
 export interface AppLifecycle {
@@ -15,6 +16,10 @@ export interface Haptics {
 export interface WakeLock {
   /** Keeps the screen on until the returned function is called. Each `tag` is its own lock. */
   acquire(tag: string): () => void;
+}
+
+export interface SystemAppearance {
+  applyTheme(theme: Preferences['theme'], backgroundColor: string): void;
 }
 
 export type SystemSettingsPage = 'app' | 'bluetooth' | 'location';

@@ -6,6 +6,7 @@ import type {
   Network,
   OwnerAuthenticator,
   PhoneBattery,
+  SystemAppearance,
   SystemSettings,
   UncaughtErrors,
   WakeLock,
@@ -30,6 +31,7 @@ export interface Services {
   rideDatabase: SqlDatabaseFile;
   scooterLink: ScooterLink;
   secureStorage: KeyValueStorage;
+  systemAppearance: SystemAppearance;
   systemSettings: SystemSettings;
   uncaughtErrors: UncaughtErrors;
   wakeLock: WakeLock;

@@ -51,6 +51,7 @@ export function ConnectionBanner(): ReactElement | null {
     default:
       return (
         <Banner
+          isAnnounced
           tone="danger"
           icon="alert-circle-outline"
           {...text.failures[connection.reason]}

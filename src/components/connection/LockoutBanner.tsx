@@ -10,6 +10,7 @@ export function LockoutBanner({ remainingMs }: { remainingMs: number }): ReactEl
 
   return (
     <Banner
+      isAnnounced
       tone="danger"
       icon="time-outline"
       title={codeEntry.lockoutTitle}

@@ -38,6 +38,7 @@ export function BatteryCard({ children }: { children?: ReactNode }): ReactElemen
             variant="display"
             unitVariant="headline"
             isMuted={!isLive}
+            accessible={false}
           />
         </View>
         {children}

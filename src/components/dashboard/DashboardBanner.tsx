@@ -23,6 +23,7 @@ export function DashboardBanner(): ReactElement | null {
   if (recoveredCode) {
     return (
       <Banner
+        isAnnounced
         tone={recoveredCode === 'new' ? 'success' : 'warning'}
         icon="key-outline"
         {...connection.recoveredCode[recoveredCode]}

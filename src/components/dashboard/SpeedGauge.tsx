@@ -11,10 +11,9 @@ import { useSessionState } from '../../hooks/useSession';
 import { selectIsLive } from '../../services/scooter/sessionState';
 import { spacing } from '../../theme';
 
-const MIN_LIVE_HEIGHT = 168;
+const MIN_LIVE_HEIGHT = 144;
 /** Without live values, the banner that explains why needs the space more. */
-const MIN_STALE_HEIGHT = 124;
-const CAPTION_HEIGHT = 24;
+const MIN_STALE_HEIGHT = 100;
 const MAX_ZOOM = 1.5;
 
 /** Fills the space that the rest of the Dashboard leaves. */
@@ -27,23 +26,21 @@ export function SpeedGauge({ maxSpeedKmh }: { maxSpeedKmh: number }): ReactEleme
   function fitToContainer({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that another one covers can report an empty layout.
     if (layout.width === 0) return;
-    const arcHeight = layout.height - CAPTION_HEIGHT;
-    setZoom(Math.min(layout.width / GAUGE_WIDTH, arcHeight / GAUGE_HEIGHT, MAX_ZOOM));
+    setZoom(Math.min(layout.width / GAUGE_WIDTH, layout.height / GAUGE_HEIGHT, MAX_ZOOM));
   }
 
   return (
-    <View onLayout={fitToContainer} style={[styles.container, { minHeight }]}>
-      <View
-        style={[
-          styles.gauge,
-          { width: GAUGE_WIDTH * zoom, height: GAUGE_HEIGHT * zoom + CAPTION_HEIGHT },
-        ]}
-      >
-        <View aria-hidden style={[styles.graphics, { height: GAUGE_HEIGHT * zoom }]}>
-          <GaugeDial width={GAUGE_WIDTH * zoom} scale={scale} />
-          <GaugeArc fullScaleKmh={scale.maxValue / convertSpeed(1)} />
+    <View style={styles.container}>
+      <View onLayout={fitToContainer} style={[styles.dialArea, { minHeight }]}>
+        <View style={[styles.dial, { width: GAUGE_WIDTH * zoom, height: GAUGE_HEIGHT * zoom }]}>
+          <View aria-hidden style={[StyleSheet.absoluteFill, styles.graphics]}>
+            <GaugeDial width={GAUGE_WIDTH * zoom} scale={scale} />
+            <GaugeArc fullScaleKmh={scale.maxValue / convertSpeed(1)} />
+          </View>
+          <SpeedReadout zoom={zoom} />
         </View>
-        <SpeedReadout zoom={zoom} />
+      </View>
+      <View style={styles.caption}>
         <GaugeCaption />
       </View>
     </View>
@@ -51,14 +48,10 @@ export function SpeedGauge({ maxSpeedKmh }: { maxSpeedKmh: number }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    marginHorizontal: spacing.md,
-    marginVertical: spacing.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  // Absolute, so that the gauge's size does not feed back into the container's size.
-  gauge: { position: 'absolute', alignItems: 'center', justifyContent: 'flex-end' },
-  graphics: { position: 'absolute', top: 0, width: '100%', pointerEvents: 'none' },
+  container: { flexGrow: 1, marginHorizontal: spacing.md, marginVertical: spacing.xs },
+  dialArea: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  // Absolute, so that the dial's size does not feed back into the measured area.
+  dial: { position: 'absolute' },
+  graphics: { pointerEvents: 'none' },
+  caption: { minHeight: spacing.xl, alignItems: 'center' },
 });

@@ -1,18 +1,15 @@
 import { router, Stack } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../hooks/useAppContext';
 import { useActiveScooter, useSessionState } from '../../hooks/useSession';
 import { useStorageFailureToast } from '../../hooks/useStorageFailureToast';
-import { useTheme } from '../../hooks/useTheme';
 import { isPremium } from '../../services/scooter/models';
 import { selectIsPermissionMissing } from '../../stores/bluetoothStore';
 
 /** Declares who may open each route. The guards also apply to deep links. */
 export function RootNavigator(): ReactElement {
-  const { colors, scheme } = useTheme();
   const scooter = useActiveScooter();
   const hasPermission = !useStore(useStores().bluetoothStore, selectIsPermissionMissing);
   const isCodeRequired = useSessionState((state) => state.connection.status === 'codeRequired');
@@ -28,34 +25,30 @@ export function RootNavigator(): ReactElement {
   }, [isUpdatingFirmware]);
 
   return (
-    <>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-      >
-        <Stack.Screen name="index" />
-        <Stack.Screen name="scan" />
-        <Stack.Screen name="my-scooters" />
-        <Stack.Protected guard={isCodeRequired}>
-          <Stack.Screen name="code-entry" />
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="index" />
+      <Stack.Screen name="scan" />
+      <Stack.Screen name="my-scooters" />
+      <Stack.Protected guard={isCodeRequired}>
+        <Stack.Screen name="code-entry" />
+      </Stack.Protected>
+      <Stack.Protected guard={hasPermission}>
+        {/* A full-screen back swipe on iOS would take over a drag of the speed-limit slider. */}
+        <Stack.Screen name="settings" options={{ fullScreenGestureEnabled: false }} />
+        <Stack.Screen name="display" />
+        <Stack.Screen name="about" />
+        <Stack.Screen name="privacy" />
+        <Stack.Screen name="licenses" />
+        <Stack.Protected guard={scooter !== null}>
+          <Stack.Screen name="change-code" />
+          <Stack.Screen name="rides/index" />
+          <Stack.Screen name="rides/[rideId]" />
         </Stack.Protected>
-        <Stack.Protected guard={hasPermission}>
-          <Stack.Screen name="settings" />
-          <Stack.Screen name="display" />
-          <Stack.Screen name="about" />
-          <Stack.Screen name="privacy" />
-          <Stack.Screen name="licenses" />
-          <Stack.Protected guard={scooter !== null}>
-            <Stack.Screen name="change-code" />
-            <Stack.Screen name="rides/index" />
-            <Stack.Screen name="rides/[rideId]" />
-          </Stack.Protected>
-          <Stack.Protected guard={scooter !== null && isPremium(scooter.modelCode)}>
-            <Stack.Screen name="firmware" />
-            <Stack.Screen name="ride-tuning" />
-          </Stack.Protected>
+        <Stack.Protected guard={scooter !== null && isPremium(scooter.modelCode)}>
+          <Stack.Screen name="firmware" />
+          <Stack.Screen name="ride-tuning" />
         </Stack.Protected>
-      </Stack>
-    </>
+      </Stack.Protected>
+    </Stack>
   );
 }

@@ -40,7 +40,12 @@ export function RangeReadout(): ReactElement {
         {label}
       </Text>
       {hasEstimate ? (
-        <MeasurementText measurement={range} variant="largeTitle" isMuted={!isLive} />
+        <MeasurementText
+          measurement={range}
+          variant="largeTitle"
+          isMuted={!isLive}
+          accessible={false}
+        />
       ) : (
         <Text
           variant="headline"

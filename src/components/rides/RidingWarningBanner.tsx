@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { type ComponentProps, type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { useStores } from '../../hooks/useAppContext';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -12,6 +12,7 @@ import {
   type RidingWarning,
 } from '../../services/rides/warningDetector';
 import { PRESSED_OPACITY, sizes, spacing } from '../../theme';
+import { announceMessage } from '../../utils/announceMessage';
 import { Banner, Icon, showToast } from '../ui';
 
 export function RidingWarningBanner({ warning }: { warning: RidingWarning }): ReactElement {
@@ -44,7 +45,7 @@ export function RidingWarningBanner({ warning }: { warning: RidingWarning }): Re
 
   // While another screen covers this banner, a toast explains the haptic pulse.
   useEffect(() => {
-    if (navigation.isFocused()) AccessibilityInfo.announceForAccessibility(title);
+    if (navigation.isFocused()) announceMessage(title);
     else showToast({ tone: 'warning', message: title });
   }, [navigation, title]);
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTranslations } from '../../hooks/useTranslations';
 import { spacing } from '../../theme';
 import { PulseRings, ScooterIllustration, Text } from '../ui';
@@ -14,13 +15,14 @@ export function ScanStatus({ isEmpty }: { isEmpty: boolean }): ReactElement {
   const { scan } = useTranslations();
   const { height } = useWindowDimensions();
   const ringsSize = Math.min(MAX_RINGS_SIZE, height * RINGS_TO_WINDOW_HEIGHT_RATIO);
+  useAnnouncement(isEmpty ? scan.empty : null);
 
   return (
     <View style={styles.container}>
       <PulseRings size={ringsSize}>
         <ScooterIllustration width={ringsSize * ILLUSTRATION_TO_RINGS_RATIO} />
       </PulseRings>
-      <View aria-live="polite" style={styles.caption}>
+      <View style={styles.caption}>
         {isEmpty && (
           <Text variant="headline" align="center">
             {scan.empty}

@@ -59,7 +59,12 @@ export function ScanningView(props: ScanningViewProps): ReactElement {
       isStartRoute={props.isStartRoute}
       footer={
         failure && (
-          <Banner tone="danger" icon="alert-circle-outline" {...connection.failures[failure]} />
+          <Banner
+            isAnnounced
+            tone="danger"
+            icon="alert-circle-outline"
+            {...connection.failures[failure]}
+          />
         )
       }
     >

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { AppState, StyleSheet } from 'react-native';
 
 import { useServices } from '../../hooks/useAppContext';
 import { useSession } from '../../hooks/useSession';
@@ -9,11 +9,21 @@ import { spacing } from '../../theme';
 import { Button, Card, ListRow, Sheet, SheetHeader, showToast, Text } from '../ui';
 
 function CodeCard({ code }: { code: string }): ReactElement {
+  const [isMasked, setIsMasked] = useState(false);
+
+  // The app switcher shows the screen before the sheet has closed.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      setIsMasked(state !== 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+
   return (
     // Spaces make a screen reader speak single digits instead of one number.
     <Card accessible aria-label={[...code].join(' ')}>
       <Text variant="display" align="center" isTabular allowFontScaling={false} style={styles.code}>
-        {code}
+        {isMasked ? '••••••' : code}
       </Text>
     </Card>
   );

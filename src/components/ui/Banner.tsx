@@ -5,6 +5,7 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { sizes, spacing, type Tone, toneTokens } from '../../theme';
 
@@ -20,6 +21,8 @@ interface BannerProps {
   onPress?: () => void;
   action?: { label: string; onPress: () => void };
   trailing?: ReactNode;
+  /** Has the screen reader speak `title` when the banner appears. */
+  isAnnounced?: boolean;
 }
 
 export function Banner({
@@ -30,9 +33,11 @@ export function Banner({
   onPress,
   action,
   trailing,
+  isAnnounced = false,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, tint, outline } = toneTokens[tone];
+  useAnnouncement(isAnnounced ? title : null);
 
   return (
     <Card

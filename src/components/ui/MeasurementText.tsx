@@ -10,6 +10,8 @@ interface MeasurementTextProps {
   variant?: TextVariant;
   unitVariant?: TextVariant;
   isMuted?: boolean;
+  /** False inside an element that has its own accessibility label. */
+  accessible?: boolean;
 }
 
 /** A large value and its small unit on one baseline. */
@@ -18,9 +20,14 @@ export function MeasurementText({
   variant = 'title',
   unitVariant = 'caption',
   isMuted = false,
+  accessible = true,
 }: MeasurementTextProps): ReactElement {
   return (
-    <View accessible aria-label={toSpokenText(measurement)} style={styles.row}>
+    <View
+      accessible={accessible}
+      aria-label={accessible ? toSpokenText(measurement) : undefined}
+      style={styles.row}
+    >
       <Text variant={variant} color={isMuted ? 'foregroundMuted' : 'foreground'} isTabular>
         {measurement.value}
       </Text>

@@ -7,9 +7,9 @@ import {
 } from '@gorhom/bottom-sheet';
 import {
   createContext,
-  type PropsWithChildren,
   type ReactElement,
   type ReactNode,
+  use,
   useEffect,
   useLayoutEffect,
   useRef,
@@ -18,7 +18,9 @@ import {
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SheetCountContext } from './SheetHost';
 import { Text } from './Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { useTranslations } from '../../hooks/useTranslations';
 import { radii, sizes, spacing } from '../../theme';
@@ -49,6 +51,13 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>): Re
   const modalRef = useRef<BottomSheetModal>(null);
   const isClosingRef = useRef(false);
   const [isOpening, setIsOpening] = useState(true);
+  const setOpenSheetCount = use(SheetCountContext);
+
+  useAnnouncement(title);
+  useEffect(() => {
+    setOpenSheetCount?.((count) => count + 1);
+    return () => setOpenSheetCount?.((count) => count - 1);
+  }, [setOpenSheetCount]);
 
   useLayoutEffect(() => {
     const modal = modalRef.current;
@@ -89,7 +98,6 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>): Re
       topInset={insets.top + spacing.sm}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
-      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -115,15 +123,6 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>): Re
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
-  );
-}
-
-/** Keeps VoiceOver from reaching the screen behind the sheet. */
-function ModalContainer({ children }: PropsWithChildren): ReactElement {
-  return (
-    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
-      {children}
-    </View>
   );
 }
 
@@ -165,7 +164,6 @@ function Handle(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,

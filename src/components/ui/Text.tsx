@@ -6,7 +6,6 @@ import { type ColorToken, type TextVariant, typography } from '../../theme';
 
 /** Large text scales less than body text, as in the system's own type scales. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-  hero: 1,
   display: 1.3,
   largeTitle: 1.4,
   title: 1.6,
@@ -33,11 +32,14 @@ export function Text({
 
   return (
     <NativeText
+      // Android scales `lineHeight` beyond `maxFontSizeMultiplier`, which `hero` has no room for.
+      allowFontScaling={variant !== 'hero'}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },
         isTabular && styles.tabular,
+        textProps.adjustsFontSizeToFit && styles.fitted,
         style,
       ]}
       {...textProps}
@@ -46,5 +48,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
+  // With a fixed `lineHeight`, a rounding error can make iOS shrink fitted text to its minimum.
+  fitted: { lineHeight: undefined },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -14,7 +14,10 @@ describe('showToast', () => {
   });
 
   it('announces the message to screen readers', () => {
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Code changed.');
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      'Code changed.',
+      { queue: true },
+    );
   });
 
   it('hides the message after 4 s', async () => {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -9,6 +9,7 @@ import type { IconName } from './Icon';
 import { ThemeProvider } from '../../contexts/ThemeContext';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, sizes, spacing, type Tone } from '../../theme';
+import { announceMessage } from '../../utils/announceMessage';
 
 const MIN_VISIBILITY_MS = 4000;
 const VISIBILITY_MS_PER_CHARACTER = 70;
@@ -57,7 +58,7 @@ export function showToast({ tone, message }: ToastContent): void {
     props: { tone, message },
     visibilityTime: Math.max(MIN_VISIBILITY_MS, message.length * VISIBILITY_MS_PER_CHARACTER),
   });
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
 }
 
 /** Mounted once, after the sheet provider. Toasts appear below the header, clear of its buttons. */

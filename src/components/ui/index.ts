@@ -19,6 +19,7 @@ export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { SheetHeader } from './SheetHeader';
+export { SheetHost } from './SheetHost';
 export { Spinner } from './Spinner';
 export { StatRow } from './StatRow';
 export { StatTile } from './StatTile';
