@@ -17,6 +17,7 @@ const FIELDS: CodeField[] = ['currentCode', 'newCode', 'repeatedCode'];
 export function ChangeCodeScreen(): ReactElement {
   const { changeCode, connection } = useTranslations();
   const isLive = useSessionState(selectIsLive);
+  const isDisconnected = useSessionState((state) => state.connection.status === 'disconnected');
   const recoveredCode = useSessionState((state) => state.recoveredCode);
   const lockoutRemainingMs = useLockoutRemainingMs();
   const { values, status, setValue, getErrorMessage, submitForm } = useCodeChangeForm();
@@ -69,7 +70,7 @@ export function ChangeCodeScreen(): ReactElement {
         </>
       }
     >
-      {!isRecovering && <ConnectionNotice />}
+      {(!isRecovering || isDisconnected) && <ConnectionNotice />}
       {recoveredCode === 'old' && (
         <Banner isAnnounced tone="warning" icon="key-outline" {...connection.recoveredCode.old} />
       )}

@@ -72,3 +72,14 @@ test('disconnects when the rider goes back', async () => {
 
   expect(scooter.isConnected).toBe(false);
 });
+
+test('keeps the remember switch off at the next login', async () => {
+  const { services } = await renderCodeEntry();
+  await userEvent.press(screen.getByRole('switch', { name: 'Remember on this phone' }));
+  await submitAccessCode('888888');
+
+  await restartApp(services);
+  await pressButton(/Known/);
+
+  expect(screen.getByRole('switch', { name: 'Remember on this phone' })).not.toBeChecked();
+});

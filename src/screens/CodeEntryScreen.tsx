@@ -21,7 +21,11 @@ export function CodeEntryScreen(): ReactElement {
   const translations = useTranslations();
   const { codeEntry } = translations;
   const { haptics } = useServices();
-  const { session, modelCode, cancelLogin } = useStore(useStores().sessionStore);
+  const { sessionStore, savedScootersStore } = useStores();
+  const { session, modelCode, cancelLogin } = useStore(sessionStore);
+  const isSaved = useStore(savedScootersStore, ({ scooters }) =>
+    scooters.some(({ id }) => id === session?.scooterId),
+  );
   const reason = useSessionState(({ connection }) =>
     connection.status === 'codeRequired' ? connection.reason : 'noCode',
   );
@@ -29,7 +33,8 @@ export function CodeEntryScreen(): ReactElement {
   const lockoutRemainingMs = useLockoutRemainingMs();
 
   const [code, setCode] = useState('');
-  const [remember, setRemember] = useState(true);
+  // A saved scooter without a saved code means that the rider switched this off before.
+  const [remember, setRemember] = useState(!isSaved || reason === 'savedCodeRejected');
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [error, setError] = useState<ActionErrorCode | null>(null);
   const [isHelpOpen, setIsHelpOpen] = useState(false);

@@ -61,3 +61,14 @@ test('opens without the Bluetooth permission', async () => {
 
   expect(screen.getByText('Premium A 7F21')).toBeOnTheScreen();
 });
+
+test('forgets a scooter after resetting a corrupt ride database', async () => {
+  const { services } = await renderConnectedApp({}, '/my-scooters');
+  services.rideDatabase.setFaults({ isCorrupt: true });
+  await pressButton(/^Forget,/);
+  await pressButton('Forget scooter');
+
+  await pressButton('Reset');
+
+  expect(screen.getByText('No scooters yet')).toBeOnTheScreen();
+});

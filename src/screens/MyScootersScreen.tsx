@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { RenameForm } from '../components/myScooters/RenameForm';
 import { SavedScooterCard } from '../components/myScooters/SavedScooterCard';
+import { DeletionSheet } from '../components/rides/DeletionSheet';
 import {
   Button,
   ConfirmSheet,
@@ -17,15 +18,16 @@ import { useStores } from '../hooks/useAppContext';
 import { useActiveScooter } from '../hooks/useSession';
 import { useTranslations } from '../hooks/useTranslations';
 import { selectIsPermissionMissing } from '../stores/bluetoothStore';
+import { RideDeletionError } from '../stores/ridesStore';
 import type { Scooter } from '../types/scooter';
 
 interface OpenSheet {
-  action: 'rename' | 'forget';
+  action: 'rename' | 'forget' | 'resetRides';
   scooter: Scooter;
 }
 
 export function MyScootersScreen(): ReactElement {
-  const { myScooters, dashboard } = useTranslations();
+  const { myScooters, dashboard, rides } = useTranslations();
   const stores = useStores();
   const scooters = useStore(stores.savedScootersStore, (state) => state.scooters);
   const isPermissionMissing = useStore(stores.bluetoothStore, selectIsPermissionMissing);
@@ -41,9 +43,15 @@ export function MyScootersScreen(): ReactElement {
 
   function forgetScooter(scooter: Scooter): void {
     closeSheet();
-    stores
-      .forgetScooter(scooter.id)
-      .catch(() => showToast({ tone: 'danger', message: myScooters.forgetFailed }));
+    stores.forgetScooter(scooter.id).catch((error: unknown) => {
+      if (error instanceof RideDeletionError) setSheet({ action: 'resetRides', scooter });
+      else showToast({ tone: 'danger', message: myScooters.forgetFailed });
+    });
+  }
+
+  async function resetRidesAndForget(scooter: Scooter): Promise<void> {
+    await stores.ridesStore.getState().deleteDatabase();
+    await stores.forgetScooter(scooter.id);
   }
 
   return (
@@ -90,6 +98,17 @@ export function MyScootersScreen(): ReactElement {
           message={myScooters.forgetMessage}
           confirmLabel={myScooters.confirmForget}
           onConfirm={() => forgetScooter(sheet.scooter)}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.action === 'resetRides' && (
+        <DeletionSheet
+          isOpen
+          title={rides.loadFailure.resetTitle}
+          message={myScooters.resetRidesMessage}
+          confirmLabel={rides.loadFailure.resetConfirm}
+          successMessage={rides.deletion.ridesDeleted}
+          onDelete={() => resetRidesAndForget(sheet.scooter)}
           onClose={closeSheet}
         />
       )}

@@ -97,3 +97,14 @@ test('stops scanning when another screen opens', async () => {
 
   expect(services.scooterLink.openScanCount).toBe(0);
 });
+
+test('returns to the previous scooter when the rider goes back during a connect', async () => {
+  const scooters = [new FakeScooter(), new FakeScooter({ serial: '03C9' })];
+  await renderApp(await createPreparedServices(scooters, [scooters[0]]), '/scan');
+  scooters[1].faults.pairingDelayMs = 5000;
+  await pressButton(/03C9/);
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Connected')).toBeOnTheScreen();
+});

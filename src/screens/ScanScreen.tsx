@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { ScanBlockedView } from '../components/scan/ScanBlockedView';
@@ -8,9 +8,15 @@ import { ScanStatus } from '../components/scan/ScanStatus';
 import { useStores } from '../hooks/useAppContext';
 
 export function ScanScreen({ isStartRoute = false }: { isStartRoute?: boolean }): ReactElement {
-  const availability = useStore(useStores().bluetoothStore, (state) => state.availability);
+  const { bluetoothStore, sessionStore } = useStores();
+  const availability = useStore(bluetoothStore, (state) => state.availability);
   const [scanKey, setScanKey] = useState(0);
   const restartScan = (): void => setScanKey(scanKey + 1);
+
+  // Going back during a connect returns to the previous scooter.
+  useEffect(() => {
+    if (!isStartRoute) return sessionStore.getState().cancelLogin;
+  }, [isStartRoute, sessionStore]);
 
   if (availability === 'checking') {
     return (

@@ -64,8 +64,7 @@ export async function createAppStores(services: Services): Promise<AppStores> {
     warningStore,
 
     async forgetScooter(scooterId) {
-      const { session, closeSession } = sessionStore.getState();
-      if (session?.scooterId === scooterId) closeSession();
+      sessionStore.getState().closeSession(scooterId);
       await ridesStore.getState().deleteScooterData(scooterId);
       await savedScootersStore.getState().deleteScooter(scooterId);
     },

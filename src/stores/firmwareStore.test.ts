@@ -92,6 +92,15 @@ describe('retryUpdate', () => {
     expect(services.server.downloadCount).toBe(1);
   });
 
+  test('reconnects first if reconnection has stopped', async () => {
+    const { scooter, getState, runUpdate } = await createFailedUpdate();
+    scooter.powerOff();
+    await advanceTime(130_000);
+    scooter.powerOn();
+
+    expect(await runUpdate(getState().retryUpdate)).toMatchObject({ state: 'done' });
+  });
+
   test('does not install a release that was withdrawn after the failure', async () => {
     const { services, getState, runUpdate } = await createFailedUpdate();
     services.server.withdrawRelease();

@@ -15,12 +15,19 @@ import {
 import { createReleaseRepository } from '../services/firmware/releaseRepository';
 import { createJob, isJobRunning, runUpdateJob } from '../services/firmware/updateJob';
 import { getFreshTelemetry } from '../services/scooter/safetyRules';
+import type { SessionState } from '../services/scooter/sessionState';
 import type { Services } from '../services/services';
 import type { FirmwareJob } from '../types/firmware';
 import type { Scooter } from '../types/scooter';
 import type { Unsubscribe } from '../types/subscription';
+import { waitForState } from '../utils/waitForState';
 
 const PHONE_BATTERY_POLL_INTERVAL_MS = 2000;
+const RETRY_CONNECT_TIMEOUT_MS = 10_000;
+
+function hasConnectAttemptEnded({ connection }: SessionState): boolean {
+  return connection.status !== 'connecting' && connection.status !== 'reconnecting';
+}
 
 export interface FirmwareState {
   /** `null` while the check is pending. */
@@ -138,8 +145,15 @@ export function createFirmwareStore(
       },
 
       async retryUpdate() {
+        const { session } = sessionStore.getState();
+        if (!session) return;
+        // The failed job may have used up the reconnection window.
+        session.reconnect();
         await get().checkForUpdate();
-        await get().startUpdate();
+        const { check } = get();
+        await waitForState(session.store, hasConnectAttemptEnded, RETRY_CONNECT_TIMEOUT_MS);
+        // Closing the screen resets `check`, which cancels the retry.
+        if (get().check === check) await get().startUpdate();
       },
     };
   });

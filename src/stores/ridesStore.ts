@@ -12,6 +12,8 @@ import type { Unsubscribe } from '../types/subscription';
 
 export type RideQueries = Pick<RideRepository, 'listRides' | 'getWeekTotals' | 'getRide'>;
 
+export class RideDeletionError extends Error {}
+
 /** The deletions reject when the database fails. */
 export interface RidesState {
   /** The selected scooter's range; `unknown` until its first frame. */
@@ -56,7 +58,9 @@ export function createRidesStore(
       return repository.deleteAllRides(scooterId).then(incrementRevision);
     },
     deleteScooterData: (scooterId) =>
-      repository.deleteScooterData(scooterId).then(incrementRevision),
+      repository.deleteScooterData(scooterId).then(incrementRevision, (cause: unknown) => {
+        throw new RideDeletionError(`deleteScooterData failed: ${String(cause)}`);
+      }),
     deleteDatabase() {
       tracker?.discardRides(() => true);
       return repository.deleteDatabase().then(incrementRevision);

@@ -54,8 +54,11 @@ export async function createSavedScootersStore(storage: AppStorage): Promise<Sav
       recordConnection(id, deviceInfo, defaultNickname) {
         const listedScooter = findScooter(id);
         const nickname = listedScooter?.nickname ?? defaultNickname;
-        const scooter = { ...deviceInfo, id, nickname, lastConnectedAt: Date.now() };
-        set({ scooters: [scooter, ...getOtherScooters(id)] });
+        const otherScooters = getOtherScooters(id);
+        // The next launch sorts by this value, so it must be the highest whatever the clock says.
+        const lastConnectedAt = Math.max(Date.now(), (otherScooters[0]?.lastConnectedAt ?? 0) + 1);
+        const scooter = { ...deviceInfo, id, nickname, lastConnectedAt };
+        set({ scooters: [scooter, ...otherScooters] });
         const write = listedScooter
           ? storage.scooters.writeRecord(id, scooter)
           : saveUnlistedScooter(scooter);

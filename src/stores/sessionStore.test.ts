@@ -64,3 +64,47 @@ describe('selecting another scooter', () => {
     expect(harness.state.telemetry?.scooterId).toBe(firstScooter.id);
   });
 });
+
+test('leaves a scooter that the rider disconnected alone after a cancelled login', async () => {
+  const { firstScooter, secondScooter, harness } = await createTwoScooterHarness();
+  harness.session.disconnect();
+  await harness.selectScooter(secondScooter);
+
+  harness.stores.sessionStore.getState().cancelLogin();
+  await advanceTime(10_000);
+
+  expect(firstScooter.isConnected).toBe(false);
+});
+
+test('keeps a code that is only in memory after a cancelled login to another scooter', async () => {
+  const { firstScooter, secondScooter, harness } = await createTwoScooterHarness();
+  await harness.logIn(secondScooter, { remember: false });
+  firstScooter.faults.isRefusingConnections = true;
+
+  await harness.selectScooter(firstScooter);
+  await advanceTime();
+
+  expect(harness.session.getConnection()?.scooterId).toBe(secondScooter.id);
+});
+
+test('reports a failed attempt although the pairing dialog backgrounded the app', async () => {
+  const { secondScooter, harness } = await createTwoScooterHarness();
+  secondScooter.faults.pairingAnswer = 'unanswered';
+  const outcome = harness.selectScooter(secondScooter);
+  await advanceTime(1000);
+  harness.services.appLifecycle.setForeground(false);
+  harness.services.appLifecycle.setForeground(true);
+
+  secondScooter.dropConnection();
+
+  expect(await outcome).toEqual({ status: 'disconnected', reason: 'connectionFailed' });
+});
+
+test('sets lastConnectedAt when the connection ends', async () => {
+  const { scooter, harness } = await createConnectedHarness();
+  await advanceTime(60_000);
+
+  scooter.powerOff();
+
+  expect(harness.stores.savedScootersStore.getState().scooters[0].lastConnectedAt).toBe(Date.now());
+});

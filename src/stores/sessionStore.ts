@@ -7,7 +7,14 @@ import type { NearbyScooter } from '../services/scooter/scooterScan';
 import { ScooterSession, type SessionDependencies } from '../services/scooter/scooterSession';
 import type { ConnectionState } from '../services/scooter/sessionState';
 import type { ModelCode, Scooter } from '../types/scooter';
-import type { Unsubscribe } from '../types/subscription';
+
+type ScooterIdentity = Pick<Scooter, 'id' | 'modelCode' | 'nickname'>;
+
+interface OpenSession {
+  session: ScooterSession;
+  modelCode: ModelCode;
+  close(): void;
+}
 
 export interface SessionSelection {
   session: ScooterSession | null;
@@ -20,101 +27,139 @@ export interface SessionSelection {
   selectSavedScooter(scooter: Scooter): void;
   /** Selects the most recently connected scooter, if the phone remembers its code. */
   restoreLastSession(): Promise<void>;
-  /** Ends an attempt that has not reached `connected`, such as one that waits for a code. */
+  /** Ends a provisional session and returns to the previous one, or stops waiting for a code. */
   cancelLogin(): void;
-  closeSession(): void;
+  /** Closes the session of `scooterId`, or every session if it is omitted. */
+  closeSession(scooterId?: string): void;
 }
 
 export type SessionStore = StoreApi<SessionSelection>;
 
-/** Holds the session of the selected scooter. At most one session exists at a time. */
+/**
+ * Holds the session of the selected scooter. While a provisional session exists, the previous one
+ * is only disconnected, so that a cancelled login loses nothing.
+ */
 export function createSessionStore(
   dependencies: SessionDependencies,
   bluetoothStore: BluetoothStore,
   savedScootersStore: SavedScootersStore,
 ): SessionStore {
-  return createStore<SessionSelection>((set, get) => {
-    let subscriptions: Unsubscribe[] = [];
-    /** Whether the provisional session replaced another one, which a cancelled login restores. */
-    let hasReplacedSession = false;
+  return createStore<SessionSelection>((set) => {
+    let selected: OpenSession | null = null;
+    let provisional: OpenSession | null = null;
 
-    function disposeSession(): void {
-      get().session?.dispose();
-      for (const unsubscribe of subscriptions) unsubscribe();
+    function publishSelection(): void {
+      const { session = null, modelCode = null } = provisional ?? selected ?? {};
+      set({ session, modelCode, isProvisional: provisional !== null });
     }
 
-    function openSession(
-      { id, modelCode, nickname }: Pick<Scooter, 'id' | 'modelCode' | 'nickname'>,
-      isProvisional: boolean,
-    ): ScooterSession {
-      if (!get().isProvisional) hasReplacedSession = get().session !== null;
-      disposeSession();
+    function openSession({ id, modelCode, nickname }: ScooterIdentity): OpenSession {
       const session = new ScooterSession(id, dependencies);
       const updateBluetoothAvailability = (): void =>
         session.setBluetoothAvailable(bluetoothStore.getState().availability === 'ready');
 
-      subscriptions = [
-        bluetoothStore.subscribe(updateBluetoothAvailability),
-        // Every login reads a new `deviceInfo`.
-        session.store.subscribe(({ deviceInfo }, previousState) => {
-          if (!deviceInfo || deviceInfo === previousState.deviceInfo) return;
-          savedScootersStore.getState().recordConnection(id, deviceInfo, nickname);
-          if (get().isProvisional) set({ isProvisional: false });
-        }),
-      ];
       updateBluetoothAvailability();
-      set({ session, modelCode, isProvisional });
-      return session;
+      const unsubscribeFromBluetooth = bluetoothStore.subscribe(updateBluetoothAvailability);
+      const unsubscribeFromSession = session.store.subscribe((state, previousState) => {
+        const isConnected = state.connection.status === 'connected';
+        const wasConnected = previousState.connection.status === 'connected';
+        if (!state.deviceInfo || isConnected === wasConnected) return;
+        savedScootersStore.getState().recordConnection(id, state.deviceInfo, nickname);
+        if (provisional?.session === session) confirmProvisionalSession();
+      });
+
+      return {
+        session,
+        modelCode,
+        close() {
+          unsubscribeFromBluetooth();
+          unsubscribeFromSession();
+          session.dispose();
+        },
+      };
     }
 
-    function findSession(scooterId: string): ScooterSession | null {
-      const { session, isProvisional } = get();
-      return session?.scooterId === scooterId && !isProvisional ? session : null;
+    function confirmProvisionalSession(): void {
+      selected?.close();
+      selected = provisional;
+      provisional = null;
+      publishSelection();
+    }
+
+    function closeProvisionalSession(): void {
+      provisional?.close();
+      provisional = null;
+    }
+
+    function cancelLogin(): void {
+      if (provisional) {
+        closeProvisionalSession();
+        publishSelection();
+        selected?.session.resume();
+      } else if (selected?.session.store.getState().connection.status === 'codeRequired') {
+        selected.session.disconnect();
+      }
     }
 
     return {
       session: null,
       modelCode: null,
       isProvisional: false,
+      cancelLogin,
 
       async selectNearbyScooter({ id, modelCode, serial }) {
-        const nickname = `${MODEL_NAMES[modelCode]} ${serial}`;
-        const session = findSession(id) ?? openSession({ id, modelCode, nickname }, true);
-        // A reconnection that is under way gives way to this attempt.
-        if (!session.getConnection()) session.disconnect();
+        closeProvisionalSession();
+        let session = selected?.session;
+        if (session?.scooterId === id) {
+          // Ends a reconnection that is under way, so that only this attempt runs.
+          session.disconnect();
+        } else {
+          session?.suspend();
+          provisional = openSession({
+            id,
+            modelCode,
+            nickname: `${MODEL_NAMES[modelCode]} ${serial}`,
+          });
+          session = provisional.session;
+        }
+        publishSelection();
         await session.connectOnce();
 
         const { connection } = session.store.getState();
-        const isStillProvisional = get().session === session && get().isProvisional;
-        if (connection.status === 'disconnected' && isStillProvisional) get().cancelLogin();
+        if (connection.status === 'disconnected' && provisional?.session === session) cancelLogin();
         return connection;
       },
 
       selectSavedScooter(scooter) {
-        (findSession(scooter.id) ?? openSession(scooter, false)).reconnect();
+        closeProvisionalSession();
+        if (selected?.session.scooterId !== scooter.id) {
+          // Disconnecting first records when the previous scooter was last connected.
+          selected?.session.disconnect();
+          selected?.close();
+          selected = openSession(scooter);
+        }
+        publishSelection();
+        selected.session.reconnect();
       },
 
       async restoreLastSession() {
         const [lastScooter] = savedScootersStore.getState().scooters;
-        if (!lastScooter) return;
         const { codes } = dependencies.storage;
-        const storedCode = await codes.readRecord(lastScooter.id).catch(() => null);
-        if (storedCode && !get().session) get().selectSavedScooter(lastScooter);
+        if (!lastScooter || !(await codes.readRecord(lastScooter.id).catch(() => null))) return;
+        selected = openSession(lastScooter);
+        publishSelection();
+        selected.session.reconnect();
       },
 
-      cancelLogin() {
-        const { session, isProvisional, closeSession, restoreLastSession } = get();
-        if (isProvisional) {
-          closeSession();
-          if (hasReplacedSession) void restoreLastSession();
-        } else if (session?.store.getState().connection.status === 'codeRequired') {
-          session.disconnect();
+      closeSession(scooterId) {
+        const isAffected = (candidate: OpenSession | null): boolean =>
+          scooterId === undefined || candidate?.session.scooterId === scooterId;
+        if (isAffected(selected)) {
+          selected?.close();
+          selected = null;
         }
-      },
-
-      closeSession() {
-        disposeSession();
-        set({ session: null, modelCode: null, isProvisional: false });
+        if (isAffected(provisional)) cancelLogin();
+        publishSelection();
       },
     };
   });

@@ -36,6 +36,7 @@ export function ConnectionBanner(): ReactElement | null {
       );
     case 'background':
     case 'requested':
+    case 'suspended':
       return (
         <Banner
           icon="bluetooth"

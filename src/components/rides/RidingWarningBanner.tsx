@@ -3,21 +3,14 @@ import { type ComponentProps, type ReactElement, useEffect } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { useStores } from '../../hooks/useAppContext';
-import { useFormatter } from '../../hooks/useFormatter';
 import { useTranslations } from '../../hooks/useTranslations';
-import { toText } from '../../i18n/measurement';
-import {
-  CRITICAL_BATTERY_PCT,
-  LOW_BATTERY_PCT,
-  type RidingWarning,
-} from '../../services/rides/warningDetector';
+import type { RidingWarning } from '../../services/rides/warningDetector';
 import { PRESSED_OPACITY, sizes, spacing } from '../../theme';
 import { announceMessage } from '../../utils/announceMessage';
 import { Banner, Icon, showToast } from '../ui';
 
 export function RidingWarningBanner({ warning }: { warning: RidingWarning }): ReactElement {
   const { warnings } = useTranslations().rides;
-  const { formatPercent } = useFormatter();
   const { warningStore } = useStores();
   const navigation = useNavigation();
 
@@ -32,13 +25,13 @@ export function RidingWarningBanner({ warning }: { warning: RidingWarning }): Re
       tone: 'danger',
       icon: 'battery-dead-outline',
       title: warnings.batteryCriticalTitle,
-      message: warnings.batteryCriticalMessage(toText(formatPercent(CRITICAL_BATTERY_PCT))),
+      message: warnings.batteryCriticalMessage,
     },
     batteryLow: {
       tone: 'warning',
       icon: 'battery-half-outline',
       title: warnings.batteryLowTitle,
-      message: warnings.batteryLowMessage(toText(formatPercent(LOW_BATTERY_PCT))),
+      message: warnings.batteryLowMessage,
     },
   };
   const { title } = banners[warning];

@@ -21,6 +21,8 @@ export class Authenticator {
   ) {
     this.lockout = new Lockout(store, storage);
     this.credentialStore = new CredentialStore(scooterId, storage);
+    // iOS refuses the read once the phone is locked, which can be before the scooter is in range.
+    void this.credentialStore.loadCredentials();
   }
 
   /** Tries a pending code, then the previous one. The rider typed neither, so no failure counts. */

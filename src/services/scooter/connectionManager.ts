@@ -37,8 +37,9 @@ export class ConnectionManager {
     await this.runAttempt();
   }
 
-  /** Starts or extends the reconnection window. */
+  /** Starts or extends the reconnection window, except during the single attempt of `connectOnce`. */
   connectWithRetries(): void {
+    if (this.getStatus() === 'connecting' && !this.schedule.isWindowOpen) return;
     this.schedule.restartWindow();
     void this.connectOnce();
   }

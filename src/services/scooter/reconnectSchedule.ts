@@ -11,6 +11,10 @@ export class ReconnectSchedule {
     this.deadline = Date.now() + RECONNECT_WINDOW_MS;
   }
 
+  get isWindowOpen(): boolean {
+    return this.deadline !== 0;
+  }
+
   recordAttemptStart(): void {
     this.lastAttemptAt = Date.now();
   }

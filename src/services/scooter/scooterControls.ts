@@ -80,12 +80,18 @@ export class ScooterControls {
     this.store.setState({ isLockPending: true });
     const result = await this.enqueueRiderTask(task);
     if (result.ok) {
+      const repliedAt = Date.now();
+      const telemetryAtReply = this.store.getState().telemetry;
       // The lock state follows telemetry, so the action stays pending until a frame shows it.
       await waitForState(
         this.store,
         (state) => state.lockState?.locked === locked || !state.isTelemetryLive,
         REPLY_TIMEOUT_MS,
       );
+      // If no frame followed, the reply is the latest that is known of the lock state.
+      if (this.store.getState().telemetry === telemetryAtReply) {
+        this.store.setState({ lockState: { locked, confirmedAt: repliedAt } });
+      }
     }
     this.store.setState({ isLockPending: false });
     return result;

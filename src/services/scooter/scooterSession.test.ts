@@ -96,3 +96,37 @@ describe('after a restart without a connection', () => {
     expect(harness.state.settings?.maxSpeedKmh).toBe(15);
   });
 });
+
+test('logs in when the scooter comes into range after the phone has locked secure storage', async () => {
+  const { scooter, services, harness } = await createConnectedHarness();
+  scooter.powerOff();
+  await harness.restartApp();
+  services.secureStorage.setReadFailure(true);
+
+  scooter.powerOn();
+  await advanceTime();
+
+  expect(harness.state.connection.status).toBe('connected');
+});
+
+test('releases a scooter that rejects the saved code in the background', async () => {
+  const { scooter, services } = await createConnectedHarness();
+  services.appLifecycle.setForeground(false);
+  scooter.update({ code: '654321' });
+
+  scooter.dropConnection();
+  await advanceTime(10_000);
+
+  expect(scooter.isConnected).toBe(false);
+});
+
+test('takes the lock state from the reply when the link drops before the next frame', async () => {
+  const { scooter, harness, session } = await createConnectedHarness({ locked: true });
+  const result = session.controls.unlockScooter();
+  await advanceTime();
+
+  scooter.powerOff();
+  await result;
+
+  expect(harness.state.lockState?.locked).toBe(false);
+});

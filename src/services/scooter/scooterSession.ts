@@ -61,7 +61,7 @@ export class ScooterSession {
       // Deferred, so that every subscriber sees the frame before it sees the disconnect.
       this.store.subscribe(() => {
         if (appLifecycle.isInForeground()) return;
-        void Promise.resolve().then(() => this.releaseLockedScooter());
+        void Promise.resolve().then(() => this.releaseIdleScooter());
       }),
     ];
   }
@@ -83,6 +83,16 @@ export class ScooterSession {
 
   disconnect(): void {
     this.connectionManager.disconnect('requested');
+  }
+
+  /** Disconnects until `resume`, unless only the rider could restart the connection anyway. */
+  suspend(): void {
+    if (this.isResumable()) this.connectionManager.disconnect('suspended');
+  }
+
+  resume(): void {
+    const { connection } = this.store.getState();
+    if (connection.status === 'disconnected' && connection.reason === 'suspended') this.reconnect();
   }
 
   submitCode(code: string, remember: boolean): Promise<ActionResult> {
@@ -121,7 +131,7 @@ export class ScooterSession {
     if (isAvailable === this.isBluetoothAvailable) return;
     this.isBluetoothAvailable = isAvailable;
     if (isAvailable) {
-      this.resumeConnection();
+      if (this.isResumable()) this.reconnect();
     } else if (this.store.getState().connection.status !== 'disconnected') {
       this.connectionManager.disconnect('bluetoothUnavailable');
     }
@@ -139,27 +149,25 @@ export class ScooterSession {
     return this.isBluetoothAvailable;
   }
 
-  private resumeConnection(): void {
+  private isResumable(): boolean {
     const { connection } = this.store.getState();
-    if (connection.status !== 'disconnected' || RESUMABLE_REASONS.includes(connection.reason)) {
-      this.reconnect();
-    }
+    return connection.status !== 'disconnected' || RESUMABLE_REASONS.includes(connection.reason);
   }
 
   private handleLifecycleChange(isInForeground: boolean): void {
     if (isInForeground) {
       this.store.setState((state) => ({ isTelemetryLive: getFreshTelemetry(state) !== null }));
-      this.resumeConnection();
+      if (this.isResumable()) this.reconnect();
     } else {
-      this.connectionManager.closeUnauthenticatedConnection();
-      this.releaseLockedScooter();
+      this.releaseIdleScooter();
     }
   }
 
-  /** A scooter accepts one connection, so a backgrounded app frees a locked one for other phones. */
-  private releaseLockedScooter(): void {
+  /** A scooter accepts one connection, so a backgrounded app frees one that it does not need. */
+  private releaseIdleScooter(): void {
+    if (this.dependencies.appLifecycle.isInForeground()) return;
     const connection = this.getConnection();
-    if (!connection || this.dependencies.appLifecycle.isInForeground()) return;
+    if (!connection) return this.connectionManager.closeUnauthenticatedConnection();
 
     const state = this.store.getState();
     const isBusy = connection.hasPendingCommands || state.isLockPending || state.isUpdatingFirmware;

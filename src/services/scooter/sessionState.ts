@@ -10,7 +10,8 @@ import type {
   Telemetry,
 } from '../../types/scooter';
 
-export type DisconnectReason = ConnectFailure | 'background' | 'bluetoothUnavailable' | 'requested';
+export type DisconnectReason =
+  ConnectFailure | 'background' | 'bluetoothUnavailable' | 'requested' | 'suspended';
 
 export type CodeRequiredReason = 'noCode' | 'savedCodeRejected' | 'codeChangeInterrupted';
 

@@ -22,7 +22,8 @@ export const connection: Translations['connection'] = {
     },
     pairingDeclined: {
       title: 'Kopplung abgelehnt',
-      message: 'Versuche es erneut und wähle „Koppeln“, wenn dein Handy fragt.',
+      message:
+        'Versuche es erneut und wähle „Koppeln“. Fragt dein Handy nicht, entferne den Roller aus den Bluetooth-Einstellungen.',
     },
     pairingTimeout: {
       title: 'Die Kopplung dauerte zu lange',

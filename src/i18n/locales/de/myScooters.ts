@@ -17,5 +17,7 @@ export const myScooters: Translations['myScooters'] = {
   forgetMessage:
     'Sein gespeicherter Code und seine Fahrten werden von diesem Handy gelöscht. Zum Verbinden brauchst du den Code wieder.',
   confirmForget: 'Roller entfernen',
+  resetRidesMessage:
+    'Die Fahrten dieses Rollers lassen sich nicht einzeln löschen. Um ihn zu entfernen, lösche die Fahrten aller Roller.',
   forgetFailed: 'Der Roller konnte nicht entfernt werden. Bitte versuche es erneut.',
 };

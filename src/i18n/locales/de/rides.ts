@@ -8,9 +8,9 @@ export const rides: Translations['rides'] = {
   },
   warnings: {
     batteryLowTitle: 'Akku schwach',
-    batteryLowMessage: (level) => `Höchstens ${level}. Bald laden.`,
+    batteryLowMessage: 'Lade den Roller bald.',
     batteryCriticalTitle: 'Akku fast leer',
-    batteryCriticalMessage: (level) => `Höchstens ${level}. Jetzt laden.`,
+    batteryCriticalMessage: 'Lade den Roller jetzt.',
     controllerHotTitle: 'Controller zu heiß',
     controllerHotMessage: 'Halte an, lass ihn abkühlen.',
     dismiss: 'Warnung ausblenden',

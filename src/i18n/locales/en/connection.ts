@@ -20,7 +20,8 @@ export const connection = {
     },
     pairingDeclined: {
       title: 'Pairing was declined',
-      message: 'Try again and choose Pair when your phone asks.',
+      message:
+        'Try again and choose Pair. If your phone does not ask, remove the scooter from its Bluetooth settings.',
     },
     pairingTimeout: {
       title: 'Pairing took too long',

@@ -15,5 +15,7 @@ export const myScooters = {
   forgetMessage:
     'Its saved code and its rides are deleted from this phone. You will need the code to connect again.',
   confirmForget: 'Forget scooter',
+  resetRidesMessage:
+    'This scooter’s rides cannot be deleted on their own. To forget it, delete the rides of all your scooters.',
   forgetFailed: 'Could not forget the scooter. Please try again.',
 };

@@ -6,9 +6,9 @@ export const rides = {
   },
   warnings: {
     batteryLowTitle: 'Battery low',
-    batteryLowMessage: (level: string): string => `${level} or less. Charge soon.`,
+    batteryLowMessage: 'Charge the scooter soon.',
     batteryCriticalTitle: 'Battery almost empty',
-    batteryCriticalMessage: (level: string): string => `${level} or less. Charge now.`,
+    batteryCriticalMessage: 'Charge the scooter now.',
     controllerHotTitle: 'Controller too hot',
     controllerHotMessage: 'Stop and let it cool down.',
     dismiss: 'Dismiss warning',
