@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { describe, it } from 'node:test';
+import { describe, test } from 'node:test';
 
 import { createTemporaryDirectory, runExpo } from './runExpo';
 
@@ -27,18 +27,18 @@ for (const platform of ['ios', 'android']) {
     const sourceMapPath = `${getBundlePath(sourceMapDirectory, platform)}.map`;
     const sources: string[] = JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources;
 
-    it('contains the production entry and the Bluetooth adapter', () => {
+    test('contains the production entry and the Bluetooth adapter', () => {
       assert.ok(sources.includes('/index.tsx'));
       assert.ok(sources.includes('/src/platform/bluetooth/bleScooterLink.ts'));
     });
 
-    it('contains no development or test code', () => {
+    test('contains no development or test code', () => {
       const forbiddenPattern = /^\/(dev|test|e2e|bench)\/|\.test\.tsx?$/;
       const forbiddenSources = sources.filter((source) => forbiddenPattern.test(source));
       assert.deepEqual(forbiddenSources, []);
     });
 
-    it(`has at most ${MAX_BYTECODE_BYTES} bytes of bytecode`, (context) => {
+    test(`has at most ${MAX_BYTECODE_BYTES} bytes of bytecode`, (context) => {
       const bundlePath = getBundlePath(bytecodeDirectory, platform);
       const { size } = statSync(bundlePath);
       context.diagnostic(`${size} bytes`);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
-import { describe, it } from 'node:test';
+import { describe, test } from 'node:test';
 
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
@@ -58,17 +58,17 @@ function listLibraryManifestPaths(): string[] {
 }
 
 describe('Android project', () => {
-  it('has the application ID', () => {
+  test('has the application ID', () => {
     assert.match(readText('android/app/build.gradle'), /applicationId 'com\.voltdeck\.app'/);
   });
 
-  it('has the adaptive icon and the splash image', () => {
+  test('has the adaptive icon and the splash image', () => {
     assertFileExists('android/app/src/main/res/mipmap-xxhdpi/ic_launcher_foreground.webp');
     assertFileExists('android/app/src/main/res/mipmap-xxhdpi/ic_launcher_monochrome.webp');
     assertFileExists('android/app/src/main/res/drawable-night-xxhdpi/splashscreen_logo.png');
   });
 
-  it('requests only the permissions that the app uses', async () => {
+  test('requests only the permissions that the app uses', async () => {
     const manifestPaths = [...listLibraryManifestPaths(), MANIFEST_PATH];
     const merged = Object.assign({}, ...(await Promise.all(manifestPaths.map(readPermissions))));
     const names = Object.keys(merged).filter((name) => merged[name]['tools:node'] !== 'remove');
@@ -87,14 +87,14 @@ describe('Android project', () => {
     ]);
   });
 
-  it('scans without location from Android 12 on', async () => {
+  test('scans without location from Android 12 on', async () => {
     const permissions = await readPermissions(MANIFEST_PATH);
     assert.equal(permissions.BLUETOOTH_SCAN?.['android:usesPermissionFlags'], 'neverForLocation');
     assert.equal(permissions.ACCESS_COARSE_LOCATION?.['android:maxSdkVersion'], '30');
     assert.equal(permissions.ACCESS_FINE_LOCATION?.['android:maxSdkVersion'], '30');
   });
 
-  it('excludes app data from backups and device transfers', async () => {
+  test('excludes app data from backups and device transfers', async () => {
     const attributes = await readApplicationAttributes();
     assert.equal(attributes['android:allowBackup'], 'false');
     assert.equal(
@@ -103,7 +103,7 @@ describe('Android project', () => {
     );
   });
 
-  it('allows no cleartext HTTP in release builds', async () => {
+  test('allows no cleartext HTTP in release builds', async () => {
     const attributes = await readApplicationAttributes();
     assert.equal(attributes['android:usesCleartextTraffic'], undefined);
     assert.equal(attributes['android:networkSecurityConfig'], undefined);
@@ -113,18 +113,18 @@ describe('Android project', () => {
 describe('iOS project', () => {
   const infoPlist = plist.parse(readText('ios/Voltdeck/Info.plist'));
 
-  it('has the bundle identifier', () => {
+  test('has the bundle identifier', () => {
     const project = readText('ios/Voltdeck.xcodeproj/project.pbxproj');
     assert.match(project, /PRODUCT_BUNDLE_IDENTIFIER = "com\.voltdeck\.app"/);
   });
 
-  it('has the icon and the splash image', () => {
+  test('has the icon and the splash image', () => {
     assertFileExists('ios/Voltdeck/Images.xcassets/AppIcon.appiconset/App-Icon-1024x1024@1x.png');
     assertFileExists('ios/Voltdeck/Images.xcassets/SplashScreenLogo.imageset/image@3x.png');
   });
 
   for (const key of ['NSBluetoothAlwaysUsageDescription', 'NSFaceIDUsageDescription']) {
-    it(`has ${key} in English and German`, () => {
+    test(`has ${key} in English and German`, () => {
       const directory = 'ios/Voltdeck/Supporting';
       assert.match(infoPlist[key], /^Voltdeck uses/);
       assert.match(readText(`${directory}/en.lproj/InfoPlist.strings`), RegExp(`${key} = .* uses`));
@@ -135,16 +135,16 @@ describe('iOS project', () => {
     });
   }
 
-  it('has only the Bluetooth central background mode', () => {
+  test('has only the Bluetooth central background mode', () => {
     assert.deepEqual(infoPlist.UIBackgroundModes, ['bluetooth-central']);
   });
 
-  it('excludes the ride database and AsyncStorage from backups', () => {
+  test('excludes the ride database and AsyncStorage from backups', () => {
     assert.match(readText('ios/Voltdeck/AppDelegate.swift'), /isExcludedFromBackup = true/);
     assert.notEqual(infoPlist.RCTAsyncStorageExcludeFromBackup, false);
   });
 
-  it('allows cleartext HTTP on the local network only', () => {
+  test('allows cleartext HTTP on the local network only', () => {
     assert.deepEqual(
       { ...infoPlist.NSAppTransportSecurity },
       { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },

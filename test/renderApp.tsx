@@ -1,20 +1,11 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
-import { enterAccessCode } from './enterAccessCode';
 import { FakeScooter, type FakeScooterOptions } from './fakeScooter/FakeScooter';
 import { createFakeServices, type FakeServices } from './fakeServices';
 import { advanceTime, SessionHarness } from './sessionHarness';
+import { advanceAppTime, pressButton } from './userActions';
 import { AppProvider } from '../src/contexts/AppContext';
-
-export async function advanceAppTime(durationMs = 0) {
-  await act(() => advanceTime(durationMs));
-}
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.setup().press(await screen.findByRole('button', { name }));
-  await advanceAppTime();
-}
 
 /** Starts the app on its real routes. */
 export async function renderApp(services: FakeServices, initialUrl = '/') {
@@ -46,10 +37,18 @@ export async function createPreparedServices(
   return services;
 }
 
-/** Starts the app on a phone that remembers the code of one scooter, which is in range. */
-export async function renderConnectedApp(scooterOptions?: FakeScooterOptions, initialUrl = '/') {
+/**
+ * Starts the app on a phone that remembers the code of one scooter, which is in range.
+ * `prepareServices` runs before the launch.
+ */
+export async function renderConnectedApp(
+  scooterOptions?: FakeScooterOptions,
+  initialUrl = '/',
+  prepareServices?: (services: FakeServices, scooter: FakeScooter) => unknown,
+) {
   const scooter = new FakeScooter(scooterOptions);
   const services = await createPreparedServices([scooter], [scooter]);
+  await prepareServices?.(services, scooter);
   await renderApp(services, initialUrl);
   return { scooter, services };
 }
@@ -61,9 +60,4 @@ export async function renderCodeEntry(scooterOptions?: FakeScooterOptions) {
   await renderApp(services);
   await pressButton(new RegExp(scooter.state.serial));
   return { scooter, services };
-}
-
-export async function submitAccessCode(code: string) {
-  await enterAccessCode('Scooter code', code);
-  await pressButton('Connect');
 }

@@ -16,18 +16,18 @@ function createFormatter(options = {}) {
 }
 
 describe('language selection', () => {
-  it.each([
+  test.each([
     ['the system language', { systemTags: ['de-AT'] }, 'Abbrechen'],
     ['the first supported system language', { systemTags: ['fr-CH', 'de-CH'] }, 'Abbrechen'],
     ['English for an unsupported system language', { systemTags: ['ja'] }, 'Cancel'],
     ['the preference over the system language', { language: 'de' }, 'Abbrechen'],
-  ])('uses %s', (_case, options, expected) => {
+  ])('uses %s', (_description, options, expected) => {
     expect(createTestLocale(options).translations.common.cancel).toBe(expected);
   });
 });
 
 describe('numbers', () => {
-  it.each([
+  test.each([
     ['en-US', '12,345.6'],
     ['de-DE', '12.345,6'],
     ['en-DE', '12.345,6'],
@@ -35,7 +35,7 @@ describe('numbers', () => {
     expect(createFormatter({ systemTags: [tag] }).formatNumber(12345.6, 1)).toBe(expected);
   });
 
-  it.each([
+  test.each([
     [-0, '0.0'],
     [-0.04, '0.0'],
     [-0.05, '-0.1'],
@@ -46,7 +46,7 @@ describe('numbers', () => {
 });
 
 describe('measurements', () => {
-  it.each([
+  test.each([
     ['formatSpeed', 15.2, '15.2', 'km/h'],
     ['formatTemperature', 41.5, '41.5', '°C'],
     ['formatPower', 310, '310', 'W'],
@@ -60,7 +60,7 @@ describe('measurements', () => {
     expect(createFormatter()[method](input)).toMatchObject({ value, unit });
   });
 
-  it.each([
+  test.each([
     ['formatSpeed', 20, '12.4', 'mph'],
     ['formatDistance', 100, '62.1', 'mi'],
     ['formatEnergyPerDistance', 10, '16.1', 'Wh/mi'],
@@ -71,13 +71,13 @@ describe('measurements', () => {
     expect(formatter[method](input)).toMatchObject({ value, unit });
   });
 
-  it('translates the spoken unit', () => {
+  test('translates the spoken unit', () => {
     expect(createFormatter({ language: 'de' }).formatSpeed(20).spokenUnit).toBe(
       'Kilometer pro Stunde',
     );
   });
 
-  it.each([
+  test.each([
     [60_000, '1:00'],
     [57_001, '0:58'],
     [1, '0:01'],
@@ -90,7 +90,7 @@ describe('measurements', () => {
 describe('dates', () => {
   beforeEach(() => jest.setSystemTime(new Date('2027-03-12T00:30')));
 
-  it.each([
+  test.each([
     ['2027-03-12T00:00', 'Today'],
     ['2027-03-11T23:59', 'Yesterday'],
     ['2027-03-06T08:00', 'Saturday'],
@@ -101,7 +101,7 @@ describe('dates', () => {
     expect(createFormatter().formatDay(Date.parse(localTime))).toBe(expected);
   });
 
-  it.each([
+  test.each([
     [true, /^00:30$/],
     [false, /^12:30\sAM$/],
   ])('follows uses24hourClock = %s', (uses24hourClock, expected) => {

@@ -18,7 +18,7 @@ beforeEach(() => {
 });
 
 describe('createAppLifecycle', () => {
-  it('treats the inactive state as foreground', () => {
+  test('treats the inactive state as foreground', () => {
     AppState.currentState = 'active';
     const listener = jest.fn();
     createAppLifecycle().subscribe(listener);
@@ -34,7 +34,7 @@ describe('createAppLifecycle', () => {
 });
 
 describe('createHaptics', () => {
-  it.each(['success', 'warning', 'error'])('plays the %s notification', (feedback) => {
+  test.each(['success', 'warning', 'error'])('plays the %s notification', (feedback) => {
     createHaptics().playFeedback(feedback);
 
     expect(phone.hapticNotifications).toEqual([feedback]);
@@ -42,7 +42,7 @@ describe('createHaptics', () => {
 });
 
 describe('createNetwork', () => {
-  it.each([true, false])('reports isConnected = %s without internet access', async (expected) => {
+  test.each([true, false])('reports isConnected = %s without internet access', async (expected) => {
     phone.isNetworkConnected = expected;
 
     expect(await waitForResult(createNetwork().isConnected())).toBe(expected);
@@ -50,7 +50,7 @@ describe('createNetwork', () => {
 });
 
 describe('createOwnerAuthenticator', () => {
-  it.each([
+  test.each([
     ['authenticated', {}],
     ['rejected', { isOwnerPresent: false }],
     ['unavailable', { hasPasscode: false }],
@@ -64,7 +64,7 @@ describe('createOwnerAuthenticator', () => {
 });
 
 describe('createPhoneBattery', () => {
-  it.each([
+  test.each([
     [0.2, 20],
     [0.19, 19],
     [0, 0],
@@ -77,14 +77,14 @@ describe('createPhoneBattery', () => {
 });
 
 describe('createSystemSettings', () => {
-  it.each(IS_ANDROID ? ['app'] : ['app', 'bluetooth'])("opens the app's page for %s", (page) => {
+  test.each(IS_ANDROID ? ['app'] : ['app', 'bluetooth'])("opens the app's page for %s", (page) => {
     createSystemSettings().openPage(page);
 
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 
   if (IS_ANDROID) {
-    it.each([
+    test.each([
       ['bluetooth', 'android.settings.BLUETOOTH_SETTINGS'],
       ['location', 'android.settings.LOCATION_SOURCE_SETTINGS'],
     ])('opens the %s page with its intent', (page, expectedAction) => {
@@ -96,14 +96,14 @@ describe('createSystemSettings', () => {
 });
 
 describe('createWakeLock', () => {
-  it('deactivates a lock that is released before its activation has finished', async () => {
+  test('deactivates a lock that is released before its activation has finished', async () => {
     createWakeLock().acquire('ride')();
     await flushNativeCalls();
 
     expect(phone.keepAwakeTags.size).toBe(0);
   });
 
-  it('keeps a lock that is acquired right after a release with the same tag', async () => {
+  test('keeps a lock that is acquired right after a release with the same tag', async () => {
     const wakeLock = createWakeLock();
 
     wakeLock.acquire('ride')();

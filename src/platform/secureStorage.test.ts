@@ -4,49 +4,45 @@ import { createSecureStorage } from './secureStorage';
 import { phone } from '../../test/native/fakeModules/phoneState';
 import { resetPhone, waitForResult } from '../../test/native/nativeHarness';
 
-describe('createSecureStorage', () => {
-  let storage;
+let storage;
 
-  beforeEach(() => {
-    resetPhone();
-    storage = createSecureStorage();
-  });
+beforeEach(() => {
+  resetPhone();
+  storage = createSecureStorage();
+});
 
-  it.each(['codes/C4:DE:E2:10:7F:21', '', 'Roller 🛴'])('accepts the key %j', async (key) => {
-    await waitForResult(storage.setItem(key, '012345'));
+test.each(['codes/C4:DE:E2:10:7F:21', '', 'Roller 🛴'])('accepts the key %j', async (key) => {
+  await waitForResult(storage.setItem(key, '012345'));
 
-    expect(await waitForResult(storage.getItem(key))).toBe('012345');
-  });
+  expect(await waitForResult(storage.getItem(key))).toBe('012345');
+});
 
-  it('stores keys that differ only in escaped characters separately', async () => {
-    const keys = ['a:b', 'a/b', 'a_b', 'a_003ab', 'ab'];
+test('stores keys that differ only in escaped characters separately', async () => {
+  const keys = ['a:b', 'a/b', 'a_b', 'a_003ab', 'ab'];
 
-    await waitForResult(Promise.all(keys.map((key) => storage.setItem(key, key))));
+  await waitForResult(Promise.all(keys.map((key) => storage.setItem(key, key))));
 
-    expect(phone.keychain.size).toBe(keys.length);
-  });
+  expect(phone.keychain.size).toBe(keys.length);
+});
 
-  it('restricts a value to this device while it is unlocked', async () => {
-    await waitForResult(storage.setItem('code', '012345'));
+test('restricts a value to this device while it is unlocked', async () => {
+  await waitForResult(storage.setItem('code', '012345'));
 
-    expect([...phone.keychain.values()]).toEqual([
-      { value: '012345', accessibility: 'whenUnlockedThisDeviceOnly' },
-    ]);
-  });
+  expect([...phone.keychain.values()]).toEqual([
+    { value: '012345', accessibility: 'whenUnlockedThisDeviceOnly' },
+  ]);
+});
 
-  it('applies overlapping operations in the order of their calls', async () => {
-    await waitForResult(
-      Promise.all([storage.setItem('code', '012345'), storage.removeItem('code')]),
-    );
+test('applies overlapping operations in the order of their calls', async () => {
+  await waitForResult(Promise.all([storage.setItem('code', '012345'), storage.removeItem('code')]));
 
-    expect(phone.keychain.size).toBe(0);
-  });
+  expect(phone.keychain.size).toBe(0);
+});
 
-  it('continues after a rejected operation', async () => {
-    await expect(waitForResult(storage.setItem('code', null))).rejects.toThrow('Invalid value');
+test('continues after a rejected operation', async () => {
+  await expect(waitForResult(storage.setItem('code', null))).rejects.toThrow('Invalid value');
 
-    await waitForResult(storage.setItem('code', '012345'));
+  await waitForResult(storage.setItem('code', '012345'));
 
-    expect(phone.keychain.size).toBe(1);
-  });
+  expect(phone.keychain.size).toBe(1);
 });

@@ -1,34 +1,33 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPreparedServices, pressButton, renderApp } from '../../test/renderApp';
+import { createPreparedServices, renderApp } from '../../test/renderApp';
+import { pressButton } from '../../test/userActions';
 import licenseData from '../generated/licenses.json';
 
-describe('AboutScreen', () => {
-  beforeEach(async () => {
-    await renderApp({ ...(await createPreparedServices([])), appVersion: '3.1.4' }, '/about');
-  });
+beforeEach(async () => {
+  await renderApp({ ...(await createPreparedServices([])), appVersion: '3.1.4' }, '/about');
+});
 
-  it('shows the app version', () => {
-    expect(screen.getByText('Version 3.1.4')).toBeOnTheScreen();
-  });
+test('shows the app version', () => {
+  expect(screen.getByText('Version 3.1.4')).toBeOnTheScreen();
+});
 
-  it('leads to the lists of what is stored and what is sent', async () => {
-    await pressButton(/^Privacy/);
+test('leads to the lists of what is stored and what is sent', async () => {
+  await pressButton(/^Privacy/);
 
-    expect(screen.getByRole('heading', { name: 'Stored on this phone' }).parent).toHaveTextContent(
-      /Saved scooters.*Settings.*Codes.*Wrong-code counts.*Downloaded firmware.*Rides/,
-    );
-    expect(screen.getByRole('heading', { name: /^Sent to/ }).parent).toHaveTextContent(
-      /Firmware check.*Firmware download.*Anonymous crash reports/,
-    );
-  });
+  expect(screen.getByRole('heading', { name: 'Stored on this phone' }).parent).toHaveTextContent(
+    /Saved scooters.*Settings.*Codes.*Wrong-code counts.*Downloaded firmware.*Rides/,
+  );
+  expect(screen.getByRole('heading', { name: /^Sent to/ }).parent).toHaveTextContent(
+    /Firmware check.*Firmware download.*Anonymous crash reports/,
+  );
+});
 
-  it('leads to the licence text of a package', async () => {
-    const [{ name, textIndex }] = licenseData.packages;
-    await pressButton(/^Third-party licences/);
+test('leads to the licence text of a package', async () => {
+  const [{ name, textIndex }] = licenseData.packages;
+  await pressButton(/^Third-party licences/);
 
-    await pressButton(new RegExp(`^${name},`));
+  await pressButton(new RegExp(`^${name},`));
 
-    expect(screen.getByText(licenseData.texts[textIndex], { exact: false })).toBeOnTheScreen();
-  });
+  expect(screen.getByText(licenseData.texts[textIndex], { exact: false })).toBeOnTheScreen();
 });

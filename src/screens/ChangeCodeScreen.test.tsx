@@ -1,15 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { enterAccessCode } from '../../test/enterAccessCode';
+import { createPreparedServices, renderApp, renderConnectedApp } from '../../test/renderApp';
+import { getReceivedCommands } from '../../test/sessionHarness';
 import {
   advanceAppTime,
-  createPreparedServices,
+  enterAccessCode,
   pressButton,
-  renderApp,
-  renderConnectedApp,
-} from '../../test/renderApp';
-import { getReceivedCommands } from '../../test/sessionHarness';
-import { submitCodeChange } from '../../test/settingsActions';
+  submitCodeChange,
+} from '../../test/userActions';
 
 const CURRENT_CODE = '246810';
 const NEW_CODE = '012345';
@@ -23,107 +21,105 @@ function getField(label: string) {
   return screen.getByLabelText(label).parent.parent;
 }
 
-describe('ChangeCodeScreen', () => {
-  it.each([
-    ['a short current code', ['24681', NEW_CODE], 'Current code', /all six digits/],
-    ['a short new code', [CURRENT_CODE, '12345'], 'New code', /all six digits/],
-    ['an unchanged code', [CURRENT_CODE, CURRENT_CODE], 'New code', /differs from the current/],
-    ['the factory code', [CURRENT_CODE, '888888'], 'New code', /factory code/],
-    ['a different repeat', [CURRENT_CODE, NEW_CODE, '012346'], 'Repeat new code', /does not match/],
-  ])('rejects %s at its field', async (_case, codes, label, message) => {
-    const { scooter } = await renderChangeCode();
+test.each([
+  ['a short current code', ['24681', NEW_CODE], 'Current code', /all six digits/],
+  ['a short new code', [CURRENT_CODE, '12345'], 'New code', /all six digits/],
+  ['an unchanged code', [CURRENT_CODE, CURRENT_CODE], 'New code', /differs from the current/],
+  ['the factory code', [CURRENT_CODE, '888888'], 'New code', /factory code/],
+  ['a different repeat', [CURRENT_CODE, NEW_CODE, '012346'], 'Repeat new code', /does not match/],
+])('rejects %s at its field', async (_description, codes, label, message) => {
+  const { scooter } = await renderChangeCode();
 
-    await submitCodeChange(...codes);
+  await submitCodeChange(...codes);
 
-    expect(getField(label)).toHaveTextContent(message);
-    expect(getReceivedCommands(scooter, 'setCode')).toEqual([]);
-  });
+  expect(getField(label)).toHaveTextContent(message);
+  expect(getReceivedCommands(scooter, 'setCode')).toEqual([]);
+});
 
-  it('shows no error for a field that is still being typed', async () => {
-    await renderChangeCode();
+test('shows no error for a field that is still being typed', async () => {
+  await renderChangeCode();
 
-    await enterAccessCode('New code', '888');
+  await enterAccessCode('New code', '888');
 
-    expect(screen.queryByRole('alert')).toBeNull();
-  });
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});
 
-  it('shows the remaining attempts and keeps the new code after a wrong current code', async () => {
-    await renderChangeCode();
+test('shows the remaining attempts and keeps the new code after a wrong current code', async () => {
+  await renderChangeCode();
 
-    await submitCodeChange('111111', NEW_CODE);
+  await submitCodeChange('111111', NEW_CODE);
 
-    expect(getField('Current code')).toHaveTextContent(/Wrong code\. 4 attempts left\./);
-    expect(screen.getByLabelText('New code')).toHaveDisplayValue(NEW_CODE);
-  });
+  expect(getField('Current code')).toHaveTextContent(/Wrong code\. 4 attempts left\./);
+  expect(screen.getByLabelText('New code')).toHaveDisplayValue(NEW_CODE);
+});
 
-  it('pauses entry after five wrong current codes', async () => {
-    await renderChangeCode();
-    await submitCodeChange('111111', NEW_CODE);
+test('pauses entry after five wrong current codes', async () => {
+  await renderChangeCode();
+  await submitCodeChange('111111', NEW_CODE);
 
-    for (let attempt = 2; attempt <= 5; attempt++) {
-      await enterAccessCode('Current code', '111111');
-      await pressButton('Save new code');
-    }
+  for (let attempt = 2; attempt <= 5; attempt++) {
+    await enterAccessCode('Current code', '111111');
+    await pressButton('Save new code');
+  }
 
-    expect(screen.getByRole('timer')).toHaveTextContent('1:00');
-    expect(screen.getByLabelText('Current code')).toBeDisabled();
-  });
+  expect(screen.getByRole('timer')).toHaveTextContent('1:00');
+  expect(screen.getByLabelText('Current code')).toBeDisabled();
+});
 
-  it('opens from the factory-code banner, which disappears after the change', async () => {
-    await renderConnectedApp({ code: '888888' });
-    await pressButton(/Change your code/);
+test('opens from the factory-code banner, which disappears after the change', async () => {
+  await renderConnectedApp({ code: '888888' });
+  await pressButton(/Change your code/);
 
-    await submitCodeChange('888888', NEW_CODE);
+  await submitCodeChange('888888', NEW_CODE);
 
-    expect(screen.getByText('Connected')).toBeOnTheScreen();
-    expect(screen.queryByText('Change your code')).toBeNull();
-  });
+  expect(screen.getByText('Connected')).toBeOnTheScreen();
+  expect(screen.queryByText('Change your code')).not.toBeOnTheScreen();
+});
 
-  it.each([
-    ['loseNextReply', 'Your new code is active'],
-    ['loseNextCommand', 'Your old code still applies'],
-  ])('after %s, tells the rider "%s"', async (fault, message) => {
-    const { scooter } = await renderChangeCode();
-    scooter.faults[fault]('setCode');
+test.each([
+  ['loseNextReply', 'Your new code is active'],
+  ['loseNextCommand', 'Your old code still applies'],
+])('after %s, tells the rider "%s"', async (fault, message) => {
+  const { scooter } = await renderChangeCode();
+  scooter.faults[fault]('setCode');
 
-    await submitCodeChange(CURRENT_CODE, NEW_CODE);
-    await advanceAppTime(7000);
+  await submitCodeChange(CURRENT_CODE, NEW_CODE);
+  await advanceAppTime(7000);
 
-    expect(screen.getByText(message)).toBeOnTheScreen();
-  });
+  expect(screen.getByText(message)).toBeOnTheScreen();
+});
 
-  it('says that the change is unconfirmed until the scooter reconnects', async () => {
-    const { scooter } = await renderChangeCode();
-    scooter.faults.loseNextReply('setCode');
-    scooter.faults.isRefusingConnections = true;
+test('says that the change is unconfirmed until the scooter reconnects', async () => {
+  const { scooter } = await renderChangeCode();
+  scooter.faults.loseNextReply('setCode');
+  scooter.faults.isRefusingConnections = true;
 
-    await submitCodeChange(CURRENT_CODE, NEW_CODE);
-    await advanceAppTime(7000);
+  await submitCodeChange(CURRENT_CODE, NEW_CODE);
+  await advanceAppTime(7000);
 
-    expect(screen.getByText('Checking which code applies')).toBeOnTheScreen();
-  });
+  expect(screen.getByText('Checking which code applies')).toBeOnTheScreen();
+});
 
-  it('shows a message when the new code cannot be stored', async () => {
-    const { services } = await renderChangeCode();
-    services.secureStorage.setWriteFailure(true);
+test('shows a message when the new code cannot be stored', async () => {
+  const { services } = await renderChangeCode();
+  services.secureStorage.setWriteFailure(true);
 
-    await submitCodeChange(CURRENT_CODE, NEW_CODE);
+  await submitCodeChange(CURRENT_CODE, NEW_CODE);
 
-    expect(screen.getByText(/Could not save on this phone/)).toBeOnTheScreen();
-  });
+  expect(screen.getByText(/Could not save on this phone/)).toBeOnTheScreen();
+});
 
-  it('disables the button and gives the reason while disconnected', async () => {
-    const { scooter } = await renderChangeCode();
+test('disables the button and gives the reason while disconnected', async () => {
+  const { scooter } = await renderChangeCode();
 
-    await act(() => scooter.powerOff());
+  await act(() => scooter.powerOff());
 
-    expect(screen.getByRole('button', { name: 'Save new code' })).toBeDisabled();
-    expect(screen.getByText(/once the scooter is connected/)).toBeOnTheScreen();
-  });
+  expect(screen.getByRole('button', { name: 'Save new code' })).toBeDisabled();
+  expect(screen.getByText(/once the scooter is connected/)).toBeOnTheScreen();
+});
 
-  it('does not open from a deep link without a session', async () => {
-    await renderApp(await createPreparedServices([]), '/change-code');
+test('does not open from a deep link without a session', async () => {
+  await renderApp(await createPreparedServices([]), '/change-code');
 
-    expect(screen.getByRole('heading', { name: 'Find your scooter' })).toBeOnTheScreen();
-  });
+  expect(screen.getByRole('heading', { name: 'Find your scooter' })).toBeOnTheScreen();
 });

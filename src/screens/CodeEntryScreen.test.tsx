@@ -1,13 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import {
-  advanceAppTime,
-  pressButton,
-  renderCodeEntry,
-  renderConnectedApp,
-  restartApp,
-  submitAccessCode,
-} from '../../test/renderApp';
+import { renderCodeEntry, renderConnectedApp, restartApp } from '../../test/renderApp';
+import { advanceAppTime, pressButton, submitAccessCode } from '../../test/userActions';
 
 test('shows the remaining attempts after a wrong code', async () => {
   await renderCodeEntry();

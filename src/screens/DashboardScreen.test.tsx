@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { advanceAppTime, pressButton, renderConnectedApp, restartApp } from '../../test/renderApp';
+import { renderConnectedApp, restartApp } from '../../test/renderApp';
 import { getReceivedCommands } from '../../test/sessionHarness';
+import { advanceAppTime, pressButton } from '../../test/userActions';
 import * as textModule from '../components/ui/Text';
 import { colorsByScheme } from '../theme';
 
@@ -107,7 +108,7 @@ describe('lock', () => {
 
     await pressButton('Lock');
 
-    expect(screen.queryByRole('button', { name: 'Settings' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Settings' })).not.toBeOnTheScreen();
   });
 
   test('checks the speed again on confirmation', async () => {

@@ -1,53 +1,51 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderConnectedApp, restartApp } from '../../test/renderApp';
-import { pressControl } from '../../test/settingsActions';
+import { pressControl } from '../../test/userActions';
 import { colorsByScheme } from '../theme';
 
-describe('DisplayScreen', () => {
-  it('defaults to kilometres and Celsius on a phone with US settings', async () => {
-    await renderConnectedApp({}, '/display');
+test('defaults to kilometres and Celsius on a phone with US settings', async () => {
+  await renderConnectedApp({}, '/display');
 
-    expect(screen.getByRole('radio', { name: 'Kilometres' })).toBeChecked();
-    expect(screen.getByRole('radio', { name: 'Celsius' })).toBeChecked();
-  });
+  expect(screen.getByRole('radio', { name: 'Kilometres' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'Celsius' })).toBeChecked();
+});
 
-  it.each([
-    ['Dark', colorsByScheme.dark],
-    ['Light', colorsByScheme.light],
-  ])('applies the theme %s', async (label, colors) => {
-    await renderConnectedApp({}, '/display');
+test.each([
+  ['Dark', colorsByScheme.dark],
+  ['Light', colorsByScheme.light],
+])('applies the theme %s', async (label, colors) => {
+  await renderConnectedApp({}, '/display');
 
-    await pressControl('radio', label);
+  await pressControl('radio', label);
 
-    expect(screen.getByText('Display and units')).toHaveStyle({ color: colors.foreground });
-  });
+  expect(screen.getByText('Display and units')).toHaveStyle({ color: colors.foreground });
+});
 
-  it('applies the theme to the system', async () => {
-    const { services } = await renderConnectedApp({}, '/display');
+test('applies the theme to the system', async () => {
+  const { services } = await renderConnectedApp({}, '/display');
 
-    await pressControl('radio', 'Dark');
+  await pressControl('radio', 'Dark');
 
-    expect(services.systemAppearance.appliedThemes.at(-1)).toBe('dark');
-  });
+  expect(services.systemAppearance.appliedThemes.at(-1)).toBe('dark');
+});
 
-  it('applies the language', async () => {
-    await renderConnectedApp({}, '/display');
+test('applies the language', async () => {
+  await renderConnectedApp({}, '/display');
 
-    await pressControl('radio', 'Deutsch');
+  await pressControl('radio', 'Deutsch');
 
-    expect(screen.getByRole('heading', { name: 'Anzeige und Einheiten' })).toBeOnTheScreen();
-  });
+  expect(screen.getByRole('heading', { name: 'Anzeige und Einheiten' })).toBeOnTheScreen();
+});
 
-  it.each([
-    ['Miles', /100\.0 miles/],
-    ['Fahrenheit', /104\.0 degrees Fahrenheit/],
-  ])('applies %s to the Dashboard after a restart', async (label, expectedReading) => {
-    const { services } = await renderConnectedApp({ totalM: 160_900, boardTempC: 40 }, '/display');
+test.each([
+  ['Miles', /100\.0 miles/],
+  ['Fahrenheit', /104\.0 degrees Fahrenheit/],
+])('applies %s to the Dashboard after a restart', async (label, expectedReading) => {
+  const { services } = await renderConnectedApp({ totalM: 160_900, boardTempC: 40 }, '/display');
 
-    await pressControl('radio', label);
-    await restartApp(services);
+  await pressControl('radio', label);
+  await restartApp(services);
 
-    expect(screen.getByLabelText(expectedReading)).toBeOnTheScreen();
-  });
+  expect(screen.getByLabelText(expectedReading)).toBeOnTheScreen();
 });

@@ -3,7 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { createRandomBytes } from '../../test/firmware/random';
 import { renderFirmware } from '../../test/firmware/renderFirmware';
 import { interruptTransferAt } from '../../test/firmware/updateHarness';
-import { advanceAppTime, pressButton, restartApp } from '../../test/renderApp';
+import { restartApp } from '../../test/renderApp';
+import { advanceAppTime, pressButton } from '../../test/userActions';
 
 describe('update check', () => {
   test('shows the check, then its failure after 10 s', async () => {

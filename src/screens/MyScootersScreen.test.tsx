@@ -1,12 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { FakeScooter } from '../../test/fakeScooter/FakeScooter';
-import {
-  createPreparedServices,
-  pressButton,
-  renderApp,
-  renderConnectedApp,
-} from '../../test/renderApp';
+import { createPreparedServices, renderApp, renderConnectedApp } from '../../test/renderApp';
+import { pressButton } from '../../test/userActions';
 
 async function renameScooter(input: string) {
   await renderConnectedApp({}, '/my-scooters');

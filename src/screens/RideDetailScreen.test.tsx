@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../test/renderApp';
 import { createRide } from '../../test/rides/createRide';
 import { renderAppWithRides } from '../../test/rides/renderAppWithRides';
+import { pressButton } from '../../test/userActions';
 
 const RIDE = createRide(new Date(2026, 5, 1, 8, 12).getTime());
 
@@ -44,7 +44,7 @@ test('explains a distance-only entry instead of drawing charts', async () => {
   await openRide({ ...RIDE, measurements: null, samples: [] });
 
   expect(screen.getByText(/only the distance is known/)).toBeVisible();
-  expect(screen.queryByRole('img')).toBeNull();
+  expect(screen.queryByRole('img')).not.toBeOnTheScreen();
 });
 
 test('returns to an updated list after the ride is deleted', async () => {

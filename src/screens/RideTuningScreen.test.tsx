@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceAppTime, pressButton, renderConnectedApp } from '../../test/renderApp';
+import { renderConnectedApp } from '../../test/renderApp';
 import { getReceivedCommands } from '../../test/sessionHarness';
-import { pressControl } from '../../test/settingsActions';
+import { advanceAppTime, pressButton, pressControl } from '../../test/userActions';
 
 const ZERO_START = /^Zero-start/;
 const INDICATOR_SOUND = /^Indicator sound/;
@@ -14,14 +14,14 @@ async function renderRideTuning(scooterOptions = {}) {
 }
 
 describe('RideTuningScreen', () => {
-  it('shows a level with its preview label', async () => {
+  test('shows a level with its preview label', async () => {
     await renderRideTuning({ throttleLevel: 4 });
 
     expect(screen.getByRole('radio', { name: 'Throttle response 4, Lively' })).toBeChecked();
     expect(screen.getByText('Lively')).toBeOnTheScreen();
   });
 
-  it('applies quick changes to throttle and then brake', async () => {
+  test('applies quick changes to throttle and then brake', async () => {
     const scooter = await renderRideTuning({ throttleLevel: 3, brakeLevel: 2 });
     scooter.faults.replyDelayMs = 1000;
 
@@ -32,7 +32,7 @@ describe('RideTuningScreen', () => {
     expect(scooter.state).toMatchObject({ throttleLevel: 5, brakeLevel: 1 });
   });
 
-  it.each([
+  test.each([
     ['radio', /^Throttle response 5/],
     ['switch', INDICATOR_SOUND],
   ])('shows that the write of a %s is pending', async (role, name) => {
@@ -44,7 +44,7 @@ describe('RideTuningScreen', () => {
     expect(screen.getByRole('progressbar', { name: 'Saving…' })).toBeOnTheScreen();
   });
 
-  it('returns to the confirmed level while the scooter moves', async () => {
+  test('returns to the confirmed level while the scooter moves', async () => {
     await renderRideTuning({ throttleLevel: 3, speedKmh: 0.1 });
 
     await pressControl('radio', /^Throttle response 5/);
@@ -53,7 +53,7 @@ describe('RideTuningScreen', () => {
     expect(screen.getByRole('radio', { name: /^Throttle response 3/ })).toBeChecked();
   });
 
-  it('switches the indicator sound off', async () => {
+  test('switches the indicator sound off', async () => {
     const scooter = await renderRideTuning({ indicatorSound: true });
 
     await pressControl('switch', INDICATOR_SOUND);
@@ -61,17 +61,17 @@ describe('RideTuningScreen', () => {
     expect(scooter.state.indicatorSound).toBe(false);
   });
 
-  it('hides a control and shows a toast on UNSUPPORTED', async () => {
+  test('hides a control and shows a toast on UNSUPPORTED', async () => {
     const scooter = await renderRideTuning();
     scooter.faults.failNextReply('UNSUPPORTED');
 
     await pressControl('switch', INDICATOR_SOUND);
 
-    expect(screen.queryByRole('switch', { name: INDICATOR_SOUND })).toBeNull();
+    expect(screen.queryByRole('switch', { name: INDICATOR_SOUND })).not.toBeOnTheScreen();
     expect(screen.getByText('This scooter does not support that.')).toBeOnTheScreen();
   });
 
-  it('shows an empty state when the scooter supports no tuning setting', async () => {
+  test('shows an empty state when the scooter supports no tuning setting', async () => {
     await renderRideTuning({
       throttleLevel: null,
       brakeLevel: null,
@@ -82,7 +82,7 @@ describe('RideTuningScreen', () => {
     expect(screen.getByRole('heading', { name: 'Nothing to tune' })).toBeOnTheScreen();
   });
 
-  it('disables every control while disconnected', async () => {
+  test('disables every control while disconnected', async () => {
     const scooter = await renderRideTuning();
 
     await act(() => scooter.powerOff());
@@ -90,10 +90,10 @@ describe('RideTuningScreen', () => {
     expect(screen.getAllByRole(/radio|switch/, { disabled: true })).toHaveLength(12);
   });
 
-  it('does not open from a deep link for a standard model', async () => {
+  test('does not open from a deep link for a standard model', async () => {
     await renderRideTuning({ modelCode: 'standard' });
 
-    expect(screen.queryByText('Ride Tuning')).toBeNull();
+    expect(screen.queryByText('Ride Tuning')).not.toBeOnTheScreen();
     expect(screen.getByText('Connected')).toBeOnTheScreen();
   });
 });
@@ -105,7 +105,7 @@ describe('Safety sheet', () => {
     await pressButton('Cancel');
   }
 
-  it('writes nothing when dismissed', async () => {
+  test('writes nothing when dismissed', async () => {
     const scooter = await renderRideTuning();
 
     await tickBoxAndCancel();
@@ -114,7 +114,7 @@ describe('Safety sheet', () => {
     expect(screen.getByRole('switch', { name: ZERO_START })).not.toBeChecked();
   });
 
-  it('starts with an empty check box every time', async () => {
+  test('starts with an empty check box every time', async () => {
     await renderRideTuning();
     await tickBoxAndCancel();
 
@@ -123,7 +123,7 @@ describe('Safety sheet', () => {
     expect(await screen.findByRole('checkbox', { name: ACKNOWLEDGEMENT })).not.toBeChecked();
   });
 
-  it('is not required to switch zero-start off', async () => {
+  test('is not required to switch zero-start off', async () => {
     const scooter = await renderRideTuning({ zeroStart: true });
 
     await pressControl('switch', ZERO_START);

@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { advanceAppTime, pressButton } from '../../test/renderApp';
 import { createRide } from '../../test/rides/createRide';
 import { renderAppWithRides } from '../../test/rides/renderAppWithRides';
+import { advanceAppTime, pressButton } from '../../test/userActions';
 import { getStartOfDay } from '../services/rides/calendarDays';
 
 function createRideDaysAgo(dayCount) {

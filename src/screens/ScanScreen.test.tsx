@@ -2,12 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { FakeScooter } from '../../test/fakeScooter/FakeScooter';
 import { createFakeServices } from '../../test/fakeServices';
-import {
-  advanceAppTime,
-  createPreparedServices,
-  pressButton,
-  renderApp,
-} from '../../test/renderApp';
+import { createPreparedServices, renderApp } from '../../test/renderApp';
+import { advanceAppTime, pressButton } from '../../test/userActions';
 
 test('explains Bluetooth before it uses the adapter', async () => {
   const services = createFakeServices();

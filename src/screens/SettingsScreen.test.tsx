@@ -1,15 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
-  advanceAppTime,
   createPreparedServices,
-  pressButton,
   renderApp,
   renderConnectedApp,
   restartApp,
 } from '../../test/renderApp';
 import { getReceivedCommands } from '../../test/sessionHarness';
-import { pressControl } from '../../test/settingsActions';
+import { advanceAppTime, pressButton, pressControl } from '../../test/userActions';
 
 function renderSettings(scooterOptions = {}) {
   return renderConnectedApp({ maxSpeedKmh: 20, code: '024680', ...scooterOptions }, '/settings');
@@ -34,28 +32,28 @@ async function releaseSlider(limitKmh: number) {
 }
 
 describe('SettingsScreen', () => {
-  it('shows the battery type of the scooter', async () => {
+  test('shows the battery type of the scooter', async () => {
     await renderSettings({ batteryType: 'Li-ion 52 V 18 Ah' });
 
     expect(screen.getByLabelText('Battery type, Li-ion 52 V 18 Ah')).toBeOnTheScreen();
   });
 
-  it('shows only the App section without a scooter', async () => {
+  test('shows only the App section without a scooter', async () => {
     await renderApp(await createPreparedServices([]), '/settings');
 
     expect(screen.getByRole('button', { name: 'Display and units' })).toBeOnTheScreen();
-    expect(screen.queryByText(/Speed limit|Change Code/)).toBeNull();
+    expect(screen.queryByText(/Speed limit|Change Code/)).not.toBeOnTheScreen();
   });
 });
 
 describe('speed limit', () => {
-  it('offers the range of the scooter in 5 km/h steps', async () => {
+  test('offers the range of the scooter in 5 km/h steps', async () => {
     await renderSettings({ maxSpeedRange: { min: 10, max: 45 } });
 
     expect(getNativeSlider().props).toMatchObject({ minimumValue: 10, maximumValue: 45, step: 5 });
   });
 
-  it('writes once, on release', async () => {
+  test('writes once, on release', async () => {
     const { scooter } = await renderSettings();
 
     await dragSlider(15);
@@ -65,7 +63,7 @@ describe('speed limit', () => {
     expect(getSlider()).toHaveAccessibilityValue({ text: '10 kilometres per hour' });
   });
 
-  it('writes nothing when released at the confirmed value', async () => {
+  test('writes nothing when released at the confirmed value', async () => {
     const { scooter } = await renderSettings();
 
     await dragSlider(15);
@@ -74,7 +72,7 @@ describe('speed limit', () => {
     expect(getReceivedCommands(scooter, 'maxSpeed')).toEqual([]);
   });
 
-  it('shows that a write is pending until the reply arrives', async () => {
+  test('shows that a write is pending until the reply arrives', async () => {
     const { scooter } = await renderSettings();
     scooter.faults.delayNextReply(1000);
 
@@ -85,7 +83,7 @@ describe('speed limit', () => {
     expect(getSlider()).not.toBeBusy();
   });
 
-  it.each([
+  test.each([
     ['RANGE', (scooter) => scooter.faults.failNextReply('RANGE'), /does not allow that value/],
     ['MOVING', (scooter) => scooter.faults.failNextReply('MOVING'), 'Stop the scooter first.'],
     ['a timeout', (scooter) => scooter.faults.loseNextCommand(), /did not answer/],
@@ -99,7 +97,7 @@ describe('speed limit', () => {
     ],
   ])(
     'returns to the confirmed value with a message on %s',
-    async (_cause, injectFault, message) => {
+    async (_description, injectFault, message) => {
       const { scooter } = await renderSettings();
       injectFault(scooter);
 
@@ -111,7 +109,7 @@ describe('speed limit', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['increment', 20, 25],
     ['decrement', 20, 15],
     ['increment', 25, undefined],
@@ -124,7 +122,7 @@ describe('speed limit', () => {
     expect(getReceivedCommands(scooter, 'maxSpeed')[0]?.v).toBe(expectedKmh);
   });
 
-  it('shows the stored value, disabled and with the reason, while disconnected', async () => {
+  test('shows the stored value, disabled and with the reason, while disconnected', async () => {
     const { scooter, services } = await renderSettings({ maxSpeedKmh: 15 });
     await act(() => scooter.powerOff());
 
@@ -135,7 +133,7 @@ describe('speed limit', () => {
     expect(screen.getByText(/once the scooter is connected/)).toBeOnTheScreen();
   });
 
-  it('shows a change from another phone after reconnecting', async () => {
+  test('shows a change from another phone after reconnecting', async () => {
     const { scooter } = await renderSettings();
     await act(() => scooter.powerOff());
 
@@ -145,7 +143,7 @@ describe('speed limit', () => {
     expect(getSlider()).toHaveAccessibilityValue({ text: '10 kilometres per hour' });
   });
 
-  it('shows the mph equivalent beside the km/h step', async () => {
+  test('shows the mph equivalent beside the km/h step', async () => {
     await renderSettings();
     await pressButton('Display and units');
 
@@ -158,7 +156,7 @@ describe('speed limit', () => {
 });
 
 describe('saved code', () => {
-  it('appears after the phone authenticates its owner, also while disconnected', async () => {
+  test('appears after the phone authenticates its owner, also while disconnected', async () => {
     const { scooter } = await renderSettings();
     await act(() => scooter.powerOff());
 
@@ -167,17 +165,20 @@ describe('saved code', () => {
     expect(await screen.findByText('024680')).toBeOnTheScreen();
   });
 
-  it.each(['rejected', 'unavailable'])('stays hidden when authentication is %s', async (result) => {
-    const { services } = await renderSettings();
-    services.ownerAuthenticator.setResult(result);
+  test.each(['rejected', 'unavailable'])(
+    'stays hidden when authentication is %s',
+    async (result) => {
+      const { services } = await renderSettings();
+      services.ownerAuthenticator.setResult(result);
 
-    await pressButton('Show saved code');
-    await advanceAppTime(1000);
+      await pressButton('Show saved code');
+      await advanceAppTime(1000);
 
-    expect(screen.queryByText('024680')).toBeNull();
-  });
+      expect(screen.queryByText('024680')).not.toBeOnTheScreen();
+    },
+  );
 
-  it.each([
+  test.each([
     [
       'has no screen lock',
       (services) => services.ownerAuthenticator.setResult('unavailable'),
@@ -193,7 +194,7 @@ describe('saved code', () => {
       (services) => services.secureStorage.setReadFailure(true),
       /Could not read/,
     ],
-  ])('explains that the phone %s', async (_cause, arrangePhone, message) => {
+  ])('explains that the phone %s', async (_description, arrangePhone, message) => {
     const { services } = await renderSettings();
     arrangePhone(services);
 
@@ -202,13 +203,13 @@ describe('saved code', () => {
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
-  it('disappears when the app enters the background', async () => {
+  test('disappears when the app enters the background', async () => {
     const { services } = await renderSettings();
     await pressButton('Show saved code');
     await screen.findByText('024680');
 
     await act(() => services.appLifecycle.setForeground(false));
 
-    expect(screen.queryByText('024680')).toBeNull();
+    expect(screen.queryByText('024680')).not.toBeOnTheScreen();
   });
 });

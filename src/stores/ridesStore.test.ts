@@ -129,16 +129,19 @@ describe('recording switch', () => {
   test.each([
     ['disconnected', () => harness.session.disconnect()],
     ['not selected', () => harness.stores.sessionStore.getState().closeSession()],
-  ])('adds no entry for distance ridden while off and %s', async (_, disconnectScooter) => {
-    disconnectScooter();
-    setRecordingEnabled(false);
-    await completeRide(4000);
-    setRecordingEnabled(true);
+  ])(
+    'adds no entry for distance ridden while off and %s',
+    async (_description, disconnectScooter) => {
+      disconnectScooter();
+      setRecordingEnabled(false);
+      await completeRide(4000);
+      setRecordingEnabled(true);
 
-    await harness.restartApp();
+      await harness.restartApp();
 
-    expect(await listDistancesM()).toEqual([]);
-  });
+      expect(await listDistancesM()).toEqual([]);
+    },
+  );
 
   test('learns the range while off', async () => {
     setRecordingEnabled(false);

@@ -48,11 +48,11 @@ describe.each(Object.entries(colorsByScheme))('%s colors', (_scheme, colors) => 
     );
   }
 
-  it('gives text a contrast of at least 4.5', () => {
+  test('gives text a contrast of at least 4.5', () => {
     expect(findPairsBelow(MIN_TEXT_CONTRAST, TEXT_PAIRS)).toEqual([]);
   });
 
-  it('gives control boundaries a contrast of at least 3', () => {
+  test('gives control boundaries a contrast of at least 3', () => {
     expect(findPairsBelow(MIN_CONTROL_CONTRAST, CONTROL_PAIRS)).toEqual([]);
   });
 });

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { FakeScooter } from '../fakeScooter/FakeScooter';
 import { createFakeServices } from '../fakeServices';
-import { pressButton, renderApp, renderCodeEntry, submitAccessCode } from '../renderApp';
+import { renderApp, renderCodeEntry } from '../renderApp';
+import { pressButton, submitAccessCode } from '../userActions';
 
 describe('Factory code', () => {
   test('opens the Dashboard with the change-code banner on a fresh install', async () => {

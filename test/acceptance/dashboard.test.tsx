@@ -2,8 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { colorsByScheme } from '../../src/theme';
 import { encodeFrame } from '../fakeScooter/frameEncoder';
-import { advanceAppTime, pressButton, renderConnectedApp } from '../renderApp';
+import { renderConnectedApp } from '../renderApp';
 import { getReceivedCommands } from '../sessionHarness';
+import { advanceAppTime, pressButton } from '../userActions';
 
 describe('Live tiles', () => {
   test('shows the speed and power of a frame within 1 s', async () => {
@@ -63,6 +64,6 @@ describe('Disconnect handling', () => {
     await advanceAppTime(3000);
 
     expect(screen.getByText('Connected')).toBeOnTheScreen();
-    expect(screen.queryByText(/^Last seen/)).toBeNull();
+    expect(screen.queryByText(/^Last seen/)).not.toBeOnTheScreen();
   });
 });

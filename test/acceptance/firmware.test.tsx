@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderConnectedApp } from '../renderApp';
+import { renderConnectedApp } from '../renderApp';
 import { getReceivedCommands } from '../sessionHarness';
+import { pressButton } from '../userActions';
 
 async function openFirmware() {
   await pressButton('Settings');

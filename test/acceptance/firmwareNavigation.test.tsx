@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { BackHandler, DeviceEventEmitter, Linking, Platform } from 'react-native';
 
 import { renderFirmware } from '../firmware/renderFirmware';
-import { advanceAppTime, pressButton } from '../renderApp';
+import { advanceAppTime, pressButton } from '../userActions';
 
 const DOWNLOAD_DURATION_MS = 5000;
 

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterAccessCode } from '../enterAccessCode';
-import { createPreparedServices, pressButton, renderApp, renderConnectedApp } from '../renderApp';
+import { createPreparedServices, renderApp, renderConnectedApp } from '../renderApp';
 import { getReceivedCommands } from '../sessionHarness';
-import { pressControl, submitCodeChange } from '../settingsActions';
+import { pressButton, pressControl, submitAccessCode, submitCodeChange } from '../userActions';
 
 describe('Change code', () => {
-  it('shows a success toast', async () => {
+  test('shows a success toast', async () => {
     await renderConnectedApp({ code: '888888' }, '/settings');
     await pressButton('Change Code');
 
@@ -15,7 +14,7 @@ describe('Change code', () => {
     expect(screen.getByRole('alert', { name: 'Code changed.' })).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['888888', /^Wrong code/],
     ['123456', 'Connected'],
   ])('answers the next login with %s with %s', async (code, expectedText) => {
@@ -25,15 +24,14 @@ describe('Change code', () => {
     await renderApp(await createPreparedServices([scooter]));
     await pressButton(new RegExp(scooter.state.serial));
 
-    await enterAccessCode('Scooter code', code);
-    await pressButton('Connect');
+    await submitAccessCode(code);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 });
 
 describe('Premium items hidden', () => {
-  it.each([
+  test.each([
     ['standard', 0],
     ['premiumA', 2],
   ])('for model %s, Settings has %d premium entries', async (modelCode, expectedCount) => {
@@ -47,7 +45,7 @@ describe('Premium items hidden', () => {
 });
 
 describe('Zero-start safety gate', () => {
-  it('shows the Safety sheet and writes nothing while the box is empty', async () => {
+  test('shows the Safety sheet and writes nothing while the box is empty', async () => {
     const { scooter } = await renderConnectedApp({ modelCode: 'premiumA' }, '/ride-tuning');
 
     await pressControl('switch', /^Zero-start/);
@@ -57,7 +55,7 @@ describe('Zero-start safety gate', () => {
     expect(getReceivedCommands(scooter, 'zeroStart')).toEqual([]);
   });
 
-  it('writes the setting after the box is ticked', async () => {
+  test('writes the setting after the box is ticked', async () => {
     const { scooter } = await renderConnectedApp({ modelCode: 'premiumA' }, '/ride-tuning');
     await pressControl('switch', /^Zero-start/);
 

@@ -35,7 +35,7 @@ async function logIn(options) {
 }
 
 describe('telemetry', () => {
-  it.each([
+  test.each([
     [{ speedKmh: 15.2, currentA: 6.2, powerW: 310 }, '4e980004029f0100190000eb2000006c02360100'],
     [
       { batteryPct: 100, boardTempC: -5.5, tripM: 0, totalM: 0, locked: true, zeroStart: true },
@@ -47,7 +47,7 @@ describe('telemetry', () => {
     expect(received.telemetry.map((frame) => frame.toString('hex'))).toEqual([expectedHex]);
   });
 
-  it('sends no frame before auth', async () => {
+  test('sends no frame before auth', async () => {
     const { received } = connectCentral(new FakeScooter());
 
     await jest.advanceTimersByTimeAsync(2000);
@@ -55,7 +55,7 @@ describe('telemetry', () => {
     expect(received.telemetry).toEqual([]);
   });
 
-  it('sends a frame at auth and then every 500 ms', async () => {
+  test('sends a frame at auth and then every 500 ms', async () => {
     const { received } = await logIn();
 
     await jest.advanceTimersByTimeAsync(2000);
@@ -63,7 +63,7 @@ describe('telemetry', () => {
     expect(received.telemetry).toHaveLength(5);
   });
 
-  it('advances trip, odometer and charge while moving', async () => {
+  test('advances trip, odometer and charge while moving', async () => {
     jest.setSystemTime(new Date(2026, 5, 1, 12));
     const { scooter } = await logIn({ speedKmh: 20, currentA: 15, tripM: 0, totalM: 1000 });
 
@@ -76,7 +76,7 @@ describe('telemetry', () => {
     });
   });
 
-  it('resets the trip at midnight', async () => {
+  test('resets the trip at midnight', async () => {
     jest.setSystemTime(new Date(2026, 5, 1, 23, 59, 59));
     const { scooter } = await logIn();
 
@@ -87,13 +87,13 @@ describe('telemetry', () => {
 });
 
 describe('commands', () => {
-  it('rejects a command before auth', async () => {
+  test('rejects a command before auth', async () => {
     const { sendCommand } = connectCentral(new FakeScooter());
 
     expect(await sendCommand({ op: 'getSettings' })).toBe('{"ok":false,"err":"BAD_CODE"}');
   });
 
-  it('truncates a command at the default MTU', async () => {
+  test('truncates a command at the default MTU', async () => {
     const scooter = new FakeScooter();
 
     await connectCentral(scooter, 23).sendCommand({ op: 'auth', code: '888888' });
@@ -101,7 +101,7 @@ describe('commands', () => {
     expect(scooter.receivedCommands).toEqual([{ op: 'invalid' }]);
   });
 
-  it.each([
+  test.each([
     [{ op: 'lock', on: true }, { locked: true }],
     [{ op: 'maxSpeed', v: 25 }, { maxSpeedKmh: 25 }],
     [
@@ -118,7 +118,7 @@ describe('commands', () => {
     expect(scooter.state).toMatchObject(expectedState);
   });
 
-  it.each([
+  test.each([
     ['MOVING', { op: 'lock', on: true }, { speedKmh: 3.1 }],
     ['MOVING', { op: 'maxSpeed', v: 20 }, { speedKmh: 0.1 }],
     ['RANGE', { op: 'maxSpeed', v: 22 }, {}],
@@ -137,7 +137,7 @@ describe('commands', () => {
     expect(JSON.parse(await sendCommand(command))).toEqual({ ok: false, err });
   });
 
-  it('installs a committed image and restarts', async () => {
+  test('installs a committed image and restarts', async () => {
     const { scooter, connection, sendCommand } = await logIn({ locked: true });
     await sendCommand(BEGIN_UPDATE);
     connection.receivePacket('firmwareData', Buffer.concat([Buffer.alloc(4), IMAGE]));
@@ -150,7 +150,7 @@ describe('commands', () => {
 });
 
 describe('faults', () => {
-  it.each([
+  test.each([
     ['loseNextCommand', undefined, false],
     ['loseNextReply', undefined, true],
     ['malformNextReply', '{"ok":true', true],
@@ -162,7 +162,7 @@ describe('faults', () => {
     expect(scooter.state.locked).toBe(expectedLocked);
   });
 
-  it('applies a fault once, to its op only', async () => {
+  test('applies a fault once, to its op only', async () => {
     const { scooter, sendCommand } = await logIn();
     scooter.faults.failNextReply('MOVING', 'lock');
 
@@ -172,7 +172,7 @@ describe('faults', () => {
   });
 });
 
-it('restores its state from JSON', () => {
+test('restores its state from JSON', () => {
   const { state } = new FakeScooter({ modelCode: 'standard', speedKmh: 12, code: '012345' });
 
   expect(new FakeScooter(JSON.parse(JSON.stringify(state))).state).toEqual(state);

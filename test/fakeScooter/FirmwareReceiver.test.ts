@@ -25,43 +25,41 @@ function runConnectionEvent(receiver, offsets, image = IMAGE) {
   return ack && { offset: Buffer.from(ack).readUInt32LE(), status: ack[4] };
 }
 
-describe('FirmwareReceiver', () => {
-  it('sends no acknowledgement for an event without data', () => {
-    expect(runConnectionEvent(beginTransfer(), [])).toBeNull();
-  });
+test('sends no acknowledgement for an event without data', () => {
+  expect(runConnectionEvent(beginTransfer(), [])).toBeNull();
+});
 
-  it('acknowledges a duplicate packet with status 0', () => {
-    expect(runConnectionEvent(beginTransfer(), [0, 10, 0])).toEqual({ offset: 20, status: 0 });
-  });
+test('acknowledges a duplicate packet with status 0', () => {
+  expect(runConnectionEvent(beginTransfer(), [0, 10, 0])).toEqual({ offset: 20, status: 0 });
+});
 
-  it('reports a gap once per expected offset', () => {
-    const receiver = beginTransfer();
+test('reports a gap once per expected offset', () => {
+  const receiver = beginTransfer();
 
-    expect(runConnectionEvent(receiver, [10])).toEqual({ offset: 0, status: 1 });
-    expect(runConnectionEvent(receiver, [20])).toEqual({ offset: 0, status: 0 });
-    expect(runConnectionEvent(receiver, [0, 20])).toEqual({ offset: 10, status: 1 });
-  });
+  expect(runConnectionEvent(receiver, [10])).toEqual({ offset: 0, status: 1 });
+  expect(runConnectionEvent(receiver, [20])).toEqual({ offset: 0, status: 0 });
+  expect(runConnectionEvent(receiver, [0, 20])).toEqual({ offset: 10, status: 1 });
+});
 
-  it('discards data beyond windowBytes', () => {
-    expect(runConnectionEvent(beginTransfer(20), [0, 10, 20]).offset).toBe(20);
-  });
+test('discards data beyond windowBytes', () => {
+  expect(runConnectionEvent(beginTransfer(20), [0, 10, 20]).offset).toBe(20);
+});
 
-  it.each([
-    ['the same', REQUEST.sha256, 20],
-    ['another', 'f'.repeat(64), 0],
-  ])('returns the resume offset for %s hash', (_description, sha256, expectedOffset) => {
-    const receiver = beginTransfer();
-    runConnectionEvent(receiver, [0, 10]);
-    receiver.suspendTransfer();
+test.each([
+  ['the same', REQUEST.sha256, 20],
+  ['another', 'f'.repeat(64), 0],
+])('returns the resume offset for %s hash', (_description, sha256, expectedOffset) => {
+  const receiver = beginTransfer();
+  runConnectionEvent(receiver, [0, 10]);
+  receiver.suspendTransfer();
 
-    expect(receiver.beginUpdate({ ...REQUEST, sha256 }).offset).toBe(expectedOffset);
-  });
+  expect(receiver.beginUpdate({ ...REQUEST, sha256 }).offset).toBe(expectedOffset);
+});
 
-  it('discards a corrupted image on commit', () => {
-    const receiver = beginTransfer();
-    runConnectionEvent(receiver, [0, 10, 20, 30], Buffer.alloc(IMAGE.length));
+test('discards a corrupted image on commit', () => {
+  const receiver = beginTransfer();
+  runConnectionEvent(receiver, [0, 10, 20, 30], Buffer.alloc(IMAGE.length));
 
-    expect(receiver.commitUpdate()).toBeNull();
-    expect(receiver.beginUpdate(REQUEST).offset).toBe(0);
-  });
+  expect(receiver.commitUpdate()).toBeNull();
+  expect(receiver.beginUpdate(REQUEST).offset).toBe(0);
 });

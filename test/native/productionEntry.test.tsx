@@ -8,7 +8,7 @@ import { phone } from './fakeModules/phoneState';
 import { createScooter, flushNativeCalls, resetPhone } from './nativeHarness';
 import packageJson from '../../package.json';
 import { FAKE_SERVER_URL } from '../firmware/FakeServer';
-import { advanceAppTime, pressButton, submitAccessCode } from '../renderApp';
+import { advanceAppTime, pressButton, submitAccessCode } from '../userActions';
 
 // Metro resolves joi's `browser` field, which Jest ignores.
 jest.mock('joi', () => jest.requireActual('joi/dist/joi-browser.min.js'));
@@ -66,76 +66,74 @@ async function openFirmwareScreen() {
   await pressAndWait(/^Firmware/);
 }
 
-describe('production entry', () => {
-  it('shows no permission prompt before the rider continues', async () => {
-    await launchApp();
+test('shows no permission prompt before the rider continues', async () => {
+  await launchApp();
 
-    expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
-    expect(phone.promptCount).toBe(0);
-  });
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
+  expect(phone.promptCount).toBe(0);
+});
 
-  it('goes from the scan to a locked scooter', async () => {
-    await logInOnFreshInstall();
+test('goes from the scan to a locked scooter', async () => {
+  await logInOnFreshInstall();
 
-    await pressAndWait('Lock');
+  await pressAndWait('Lock');
 
-    expect(screen.getByText('Locked')).toBeOnTheScreen();
-    expect(scooter.state.locked).toBe(true);
-  });
+  expect(screen.getByText('Locked')).toBeOnTheScreen();
+  expect(scooter.state.locked).toBe(true);
+});
 
-  it('stores the code in the keychain only', async () => {
-    await logInOnFreshInstall();
+test('stores the code in the keychain only', async () => {
+  await logInOnFreshInstall();
 
-    expect(JSON.stringify([...phone.keychain])).toContain('888888');
-    expect(JSON.stringify([...phone.asyncStorage])).not.toMatch(/\D888888\D/);
-  });
+  expect(JSON.stringify([...phone.keychain])).toContain('888888');
+  expect(JSON.stringify([...phone.asyncStorage])).not.toMatch(/\D888888\D/);
+});
 
-  it('reconnects with the saved code after a restart', async () => {
-    await logInOnFreshInstall();
-    await screen.unmount();
-    scooter.update({ batteryPct: 55 });
+test('reconnects with the saved code after a restart', async () => {
+  await logInOnFreshInstall();
+  await screen.unmount();
+  scooter.update({ batteryPct: 55 });
 
-    await launchApp();
-    await advanceAppTime(1000);
+  await launchApp();
+  await advanceAppTime(1000);
 
-    expect(screen.getByLabelText(/^Battery, 55 percent/)).toBeOnTheScreen();
-  });
+  expect(screen.getByLabelText(/^Battery, 55 percent/)).toBeOnTheScreen();
+});
 
-  it('installs a firmware update', async () => {
-    const { image } = phone.server.publishRelease();
-    scooter.update({ locked: true });
-    await logInOnFreshInstall();
-    await openFirmwareScreen();
+test('installs a firmware update', async () => {
+  const { image } = phone.server.publishRelease();
+  scooter.update({ locked: true });
+  await logInOnFreshInstall();
+  await openFirmwareScreen();
 
-    await pressAndWait('Update');
-    await advanceAppTime(5000);
+  await pressAndWait('Update');
+  await advanceAppTime(5000);
 
-    expect(screen.getByText('Your scooter now runs version 2.4.1.')).toBeOnTheScreen();
-    expect(Buffer.compare(scooter.installedImage, image)).toBe(0);
-  });
+  expect(screen.getByText('Your scooter now runs version 2.4.1.')).toBeOnTheScreen();
+  expect(Buffer.compare(scooter.installedImage, image)).toBe(0);
+});
 
-  it('ends the update check after 10 s if the response body stalls', async () => {
-    phone.server.publishRelease();
-    phone.isResponseBodyStalled = true;
-    await logInOnFreshInstall();
-    await openFirmwareScreen();
+test('ends the update check after 10 s if the response body stalls', async () => {
+  phone.server.publishRelease();
+  phone.isResponseBodyStalled = true;
+  await logInOnFreshInstall();
+  await openFirmwareScreen();
 
-    await advanceAppTime(10_000);
+  await advanceAppTime(10_000);
 
-    expect(screen.getByText('Cannot check for updates')).toBeOnTheScreen();
-  });
+  expect(screen.getByText('Cannot check for updates')).toBeOnTheScreen();
+});
 
-  it('posts a report without the scooter ID before a fatal error ends the app', async () => {
-    let reportsAtExit;
-    ErrorUtils.setGlobalHandler(() => (reportsAtExit = [...phone.server.crashReports]));
-    await logInOnFreshInstall();
+test('posts a report without the scooter ID before a fatal error ends the app', async () => {
+  let reportsAtExit;
+  ErrorUtils.setGlobalHandler(() => (reportsAtExit = [...phone.server.crashReports]));
+  await logInOnFreshInstall();
 
-    ErrorUtils.getGlobalHandler()(new Error(`Device ${scooter.id} was disconnected`), true);
-    await advanceAppTime(100);
+  ErrorUtils.getGlobalHandler()(new Error(`Device ${scooter.id} was disconnected`), true);
+  await advanceAppTime(100);
 
-    expect(reportsAtExit).toEqual([
-      { appVersion: packageJson.version, errorText: expect.stringContaining('was disconnected') },
-    ]);
-    expect(reportsAtExit[0].errorText).not.toContain(scooter.id);
-  });
+  expect(reportsAtExit).toEqual([
+    { appVersion: packageJson.version, errorText: expect.stringContaining('was disconnected') },
+  ]);
+  expect(reportsAtExit[0].errorText).not.toContain(scooter.id);
 });

@@ -12,23 +12,21 @@ function createRepository() {
   return createRideRepository(createSqliteDatabaseFile('rides.db'));
 }
 
-describe('ride repository on expo-sqlite', () => {
-  let repository;
+let repository;
 
-  beforeEach(async () => {
-    resetPhone();
-    repository = createRepository();
-    const checkpoint = { range: null, counters: null, recorder: null };
-    await repository.saveCheckpoint(SCOOTER_ID, checkpoint, [RIDE]);
-  });
+beforeEach(async () => {
+  resetPhone();
+  repository = createRepository();
+  const checkpoint = { range: null, counters: null, recorder: null };
+  await repository.saveCheckpoint(SCOOTER_ID, checkpoint, [RIDE]);
+});
 
-  it('reads a ride back after a restart', async () => {
-    expect(await createRepository().getRide(SCOOTER_ID, RIDE.startedAt)).toEqual(RIDE);
-  });
+test('reads a ride back after a restart', async () => {
+  expect(await createRepository().getRide(SCOOTER_ID, RIDE.startedAt)).toEqual(RIDE);
+});
 
-  it('deletes the open database and creates an empty one', async () => {
-    await repository.deleteDatabase();
+test('deletes the open database and creates an empty one', async () => {
+  await repository.deleteDatabase();
 
-    expect(await repository.listRides(SCOOTER_ID, 10)).toEqual([]);
-  });
+  expect(await repository.listRides(SCOOTER_ID, 10)).toEqual([]);
 });

@@ -42,7 +42,7 @@ describe.each(LINK_IMPLEMENTATIONS)('ScooterLink contract: $name', ({ createFixt
   }
 
   describe('scan', () => {
-    it('repeats an advertisement with the current RSSI', async () => {
+    test('repeats an advertisement with the current RSSI', async () => {
       const { onAdvertisement } = startScan(link);
       await flushNativeCalls();
 
@@ -53,7 +53,7 @@ describe.each(LINK_IMPLEMENTATIONS)('ScooterLink contract: $name', ({ createFixt
       expect(onAdvertisement).toHaveBeenLastCalledWith(expected);
     });
 
-    it('stops one listener without affecting another', async () => {
+    test('stops one listener without affecting another', async () => {
       const [first, second] = [startScan(link), startScan(link)];
 
       first.stopScan();
@@ -63,7 +63,7 @@ describe.each(LINK_IMPLEMENTATIONS)('ScooterLink contract: $name', ({ createFixt
       expect(second.onAdvertisement).toHaveBeenCalled();
     });
 
-    it('reports bluetoothOff once when Bluetooth is disabled during the scan', async () => {
+    test('reports bluetoothOff once when Bluetooth is disabled during the scan', async () => {
       const { onError } = startScan(link);
       await flushNativeCalls();
 
@@ -73,7 +73,7 @@ describe.each(LINK_IMPLEMENTATIONS)('ScooterLink contract: $name', ({ createFixt
       expect(onError.mock.calls).toEqual([[matchLinkError('bluetoothOff')]]);
     });
 
-    it('reports permissionDenied without the permission', async () => {
+    test('reports permissionDenied without the permission', async () => {
       revokePermission();
 
       const { onError } = startScan(link);
@@ -84,13 +84,13 @@ describe.each(LINK_IMPLEMENTATIONS)('ScooterLink contract: $name', ({ createFixt
   });
 
   describe('connect', () => {
-    it('negotiates an MTU of at least 185', async () => {
+    test('negotiates an MTU of at least 185', async () => {
       const { connection } = await openConnection(link, scooter);
 
       expect(connection.mtu).toBeGreaterThanOrEqual(185);
     });
 
-    it("reports the scooter's smaller MTU", async () => {
+    test("reports the scooter's smaller MTU", async () => {
       scooter.faults.maxMtu = 100;
 
       const { connection } = await openConnection(link, scooter);
@@ -98,7 +98,7 @@ describe.each(LINK_IMPLEMENTATIONS)('ScooterLink contract: $name', ({ createFixt
       expect(connection.mtu).toBe(100);
     });
 
-    it('stays pending until the scooter advertises', async () => {
+    test('stays pending until the scooter advertises', async () => {
       const { attempt } = startConnect(link, otherScooter);
       await jest.advanceTimersByTimeAsync(9000);
 
@@ -107,7 +107,7 @@ describe.each(LINK_IMPLEMENTATIONS)('ScooterLink contract: $name', ({ createFixt
       expect((await waitForResult(attempt)).scooterId).toBe(otherScooter.id);
     });
 
-    it.each([
+    test.each([
       ['connectionFailed', () => (scooter.faults.isRefusingConnections = true)],
       ['bluetoothOff', () => disableBluetooth()],
       ['permissionDenied', () => revokePermission()],
@@ -117,7 +117,7 @@ describe.each(LINK_IMPLEMENTATIONS)('ScooterLink contract: $name', ({ createFixt
       await expectRejection(startConnect(link, scooter).attempt, kind);
     });
 
-    it('rejects a pending attempt on abort', async () => {
+    test('rejects a pending attempt on abort', async () => {
       const { attempt, controller } = startConnect(link, otherScooter);
       await flushNativeCalls();
 
@@ -126,7 +126,7 @@ describe.each(LINK_IMPLEMENTATIONS)('ScooterLink contract: $name', ({ createFixt
       await expectRejection(attempt, 'connectionFailed');
     });
 
-    it('releases the scooter after an abort at any point of the attempt', async () => {
+    test('releases the scooter after an abort at any point of the attempt', async () => {
       for (let delayMs = 0; delayMs < 40; delayMs += 1) {
         const { controller } = startConnect(link, scooter);
         await jest.advanceTimersByTimeAsync(delayMs);
@@ -138,7 +138,7 @@ describe.each(LINK_IMPLEMENTATIONS)('ScooterLink contract: $name', ({ createFixt
       }
     });
 
-    it('keeps a connection that starts right after an abort at any point', async () => {
+    test('keeps a connection that starts right after an abort at any point', async () => {
       for (let delayMs = 0; delayMs < 80; delayMs += 1) {
         const previous = startConnect(link, scooter);
         await jest.advanceTimersByTimeAsync(delayMs);
@@ -152,10 +152,10 @@ describe.each(LINK_IMPLEMENTATIONS)('ScooterLink contract: $name', ({ createFixt
       }
     });
 
-    it.each([
+    test.each([
       ['the scooter powers off', () => scooter.powerOff()],
       ['Bluetooth is disabled', () => disableBluetooth()],
-    ])('calls onDisconnect once when %s', async (_cause, dropConnection) => {
+    ])('calls onDisconnect once when %s', async (_description, dropConnection) => {
       const { connection, onDisconnect } = await openConnection(link, scooter);
       recordNotifications(connection, 'reply');
 
@@ -165,7 +165,7 @@ describe.each(LINK_IMPLEMENTATIONS)('ScooterLink contract: $name', ({ createFixt
       expect(onDisconnect).toHaveBeenCalledTimes(1);
     });
 
-    it('does not call onDisconnect after an abort', async () => {
+    test('does not call onDisconnect after an abort', async () => {
       const { connection, controller, onDisconnect } = await openConnection(link, scooter);
       recordNotifications(connection, 'reply');
 
@@ -183,19 +183,19 @@ describe.each(LINK_IMPLEMENTATIONS)('ScooterLink contract: $name', ({ createFixt
       ({ connection, controller } = await openConnection(link, scooter));
     });
 
-    it('reads protocolVersion', async () => {
+    test('reads protocolVersion', async () => {
       const bytes = await waitForResult(link.read(connection, 'protocolVersion'));
 
       expect([...bytes]).toEqual([1]);
     });
 
-    it('rejects the read with pairingDeclined', async () => {
+    test('rejects the read with pairingDeclined', async () => {
       scooter.faults.pairingAnswer = 'declined';
 
       await expectRejection(link.read(connection, 'protocolVersion'), 'pairingDeclined');
     });
 
-    it('rejects a pending read on abort', async () => {
+    test('rejects a pending read on abort', async () => {
       scooter.faults.pairingAnswer = 'unanswered';
       const pendingRead = link.read(connection, 'protocolVersion');
 
@@ -204,7 +204,7 @@ describe.each(LINK_IMPLEMENTATIONS)('ScooterLink contract: $name', ({ createFixt
       await expectRejection(pendingRead, 'disconnected');
     });
 
-    it('delivers each notification to the listener of its characteristic', async () => {
+    test('delivers each notification to the listener of its characteristic', async () => {
       const replies = recordNotifications(connection, 'reply');
       const frames = recordNotifications(connection, 'telemetry');
 
@@ -214,7 +214,7 @@ describe.each(LINK_IMPLEMENTATIONS)('ScooterLink contract: $name', ({ createFixt
       expect(frames.map((frame) => frame.length)).toEqual([20]);
     });
 
-    it('delivers nothing after an unsubscribe, and stays connected', async () => {
+    test('delivers nothing after an unsubscribe, and stays connected', async () => {
       const listener = jest.fn();
       link.subscribe(connection, 'reply', listener)();
 
@@ -224,7 +224,7 @@ describe.each(LINK_IMPLEMENTATIONS)('ScooterLink contract: $name', ({ createFixt
       expect(scooter.isConnected).toBe(true);
     });
 
-    it('carries a firmware packet of MTU - 3 bytes and its acknowledgement', async () => {
+    test('carries a firmware packet of MTU - 3 bytes and its acknowledgement', async () => {
       scooter.firmwareReceiver.beginUpdate({ version: '2.4.1', sizeBytes: 1024, sha256: '' });
       const acks = recordNotifications(connection, 'firmwareAck');
       const packet = new Uint8Array(connection.mtu - 3);
@@ -234,7 +234,7 @@ describe.each(LINK_IMPLEMENTATIONS)('ScooterLink contract: $name', ({ createFixt
       expect(acks.map((ack) => ack.readUInt32LE())).toEqual([connection.mtu - 7]);
     });
 
-    it('rejects every operation of a closed connection after a reconnect', async () => {
+    test('rejects every operation of a closed connection after a reconnect', async () => {
       controller.abort();
       await openConnection(link, scooter);
 
@@ -244,7 +244,7 @@ describe.each(LINK_IMPLEMENTATIONS)('ScooterLink contract: $name', ({ createFixt
       expect(scooter.receivedCommands).toEqual([]);
     });
 
-    it('delivers nothing from the next connection to a closed one', async () => {
+    test('delivers nothing from the next connection to a closed one', async () => {
       const earlierReplies = recordNotifications(connection, 'reply');
       controller.abort();
       const next = await openConnection(link, scooter);
@@ -255,7 +255,7 @@ describe.each(LINK_IMPLEMENTATIONS)('ScooterLink contract: $name', ({ createFixt
       expect([...earlierReplies, ...laterReplies]).toEqual([]);
     });
 
-    it('exchanges nothing with the connection of another scooter', async () => {
+    test('exchanges nothing with the connection of another scooter', async () => {
       const replies = recordNotifications(connection, 'reply');
       otherScooter.powerOn();
       const other = await openConnection(link, otherScooter);

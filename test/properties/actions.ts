@@ -21,11 +21,11 @@ function defineAction<T>(
   return { weight, arbitrary };
 }
 
-const noArgument = fc.constant(null);
-const scooterIndex = fc.constantFrom(0, 1);
-const codeSuffix = fc.integer({ min: 10, max: 98 });
+const nullArbitrary = fc.constant(null);
+const scooterIndexArbitrary = fc.constantFrom(0, 1);
+const codeSuffixArbitrary = fc.integer({ min: 10, max: 98 });
 // A lasting fault is more often ended than started, so that most runs also reach a connection.
-const rarelyTrue = fc.constantFrom(false, false, true);
+const biasedBooleanArbitrary = fc.constantFrom(false, false, true);
 
 function getTypedCode({ selectedScooter: { state } }: Simulation, isWrong: boolean) {
   return isWrong ? `${state.serial}99` : state.code;
@@ -39,7 +39,7 @@ const RIDER_ACTIONS = [
       simulation.session?.controls.lockScooter({ isConfirmed }),
     ),
   ),
-  defineAction('unlock', 2, noArgument, (simulation) =>
+  defineAction('unlock', 2, nullArbitrary, (simulation) =>
     simulation.recordRequest('lock', false, simulation.session?.controls.unlockScooter()),
   ),
   defineAction('setSpeedLimit', 5, fc.constantFrom(10, 15, 25, 30, 35), (simulation, limitKmh) =>
@@ -60,11 +60,11 @@ const RIDER_ACTIONS = [
         simulation.session?.controls.changeSetting(name, level),
       ),
   ),
-  defineAction('acknowledge', 3, noArgument, (simulation) => {
+  defineAction('acknowledge', 3, nullArbitrary, (simulation) => {
     simulation.session?.controls.acknowledgeSafetyNotes();
     simulation.recordRequest('acknowledge', null, undefined);
   }),
-  defineAction('setZeroStart', 5, rarelyTrue, (simulation, isOff) =>
+  defineAction('setZeroStart', 5, biasedBooleanArbitrary, (simulation, isOff) =>
     simulation.recordRequest(
       'zeroStart',
       !isOff,
@@ -74,7 +74,7 @@ const RIDER_ACTIONS = [
   defineAction(
     'changeCode',
     5,
-    fc.tuple(rarelyTrue, codeSuffix),
+    fc.tuple(biasedBooleanArbitrary, codeSuffixArbitrary),
     (simulation, [isWrong, suffix]) => {
       const currentCode = getTypedCode(simulation, isWrong);
       const newCode = `${simulation.selectedScooter.state.serial}${suffix}`;
@@ -86,28 +86,28 @@ const RIDER_ACTIONS = [
       simulation.recordRequest('setCode', newCode, result);
     },
   ),
-  defineAction('submitCode', 4, rarelyTrue, (simulation, isWrong) => {
+  defineAction('submitCode', 4, biasedBooleanArbitrary, (simulation, isWrong) => {
     void simulation.session?.submitCode(getTypedCode(simulation, isWrong), true);
   }),
-  defineAction('submitCodeWithoutRemember', 1, noArgument, (simulation) => {
+  defineAction('submitCodeWithoutRemember', 1, nullArbitrary, (simulation) => {
     void simulation.session?.submitCode(getTypedCode(simulation, false), false);
   }),
-  defineAction('selectNearby', 2, scooterIndex, ({ harness, scooters }, index) => {
+  defineAction('selectNearby', 2, scooterIndexArbitrary, ({ harness, scooters }, index) => {
     void harness.selectScooter(scooters[index]);
   }),
-  defineAction('selectSaved', 3, scooterIndex, ({ harness: { stores } }, index) => {
+  defineAction('selectSaved', 3, scooterIndexArbitrary, ({ harness: { stores } }, index) => {
     const scooter = stores.savedScootersStore.getState().scooters[index];
     if (scooter) stores.sessionStore.getState().selectSavedScooter(scooter);
   }),
-  defineAction('cancelLogin', 1, noArgument, ({ harness }) =>
+  defineAction('cancelLogin', 1, nullArbitrary, ({ harness }) =>
     harness.stores.sessionStore.getState().cancelLogin(),
   ),
-  defineAction('disconnect', 1, noArgument, ({ session }) => session?.disconnect()),
-  defineAction('retry', 3, noArgument, ({ session }) => session?.reconnect()),
-  defineAction('forget', 1, noArgument, ({ harness, selectedScooter }) => {
+  defineAction('disconnect', 1, nullArbitrary, ({ session }) => session?.disconnect()),
+  defineAction('retry', 3, nullArbitrary, ({ session }) => session?.reconnect()),
+  defineAction('forget', 1, nullArbitrary, ({ harness, selectedScooter }) => {
     void Promise.allSettled([harness.stores.forgetScooter(selectedScooter.id)]);
   }),
-  defineAction('updateFirmware', 2, noArgument, ({ harness }) => {
+  defineAction('updateFirmware', 2, nullArbitrary, ({ harness }) => {
     void harness.stores.firmwareStore.getState().retryUpdate();
   }),
 ];
@@ -122,7 +122,7 @@ const ENVIRONMENT_ACTIONS = [
       selectedScooter.sendFrame();
     },
   ),
-  defineAction('drop', 2, noArgument, ({ selectedScooter }) => selectedScooter.dropConnection()),
+  defineAction('drop', 2, nullArbitrary, ({ selectedScooter }) => selectedScooter.dropConnection()),
   defineAction(
     'delayReply',
     4,
@@ -138,7 +138,7 @@ const ENVIRONMENT_ACTIONS = [
   defineAction('pauseTelemetry', 3, fc.boolean(), ({ selectedScooter }, isPaused) => {
     selectedScooter.faults.isTelemetryPaused = isPaused;
   }),
-  defineAction('setPoweredOff', 2, rarelyTrue, ({ selectedScooter }, isOff) =>
+  defineAction('setPoweredOff', 2, biasedBooleanArbitrary, ({ selectedScooter }, isOff) =>
     selectedScooter.update({ isPoweredOn: !isOff }),
   ),
   defineAction(
@@ -147,29 +147,33 @@ const ENVIRONMENT_ACTIONS = [
     fc.constantFrom('ready', 'ready', 'ready', 'ready', 'poweredOff', 'permissionBlocked'),
     ({ services }, status) => services.bluetoothAdapter.setStatus(status),
   ),
-  defineAction('setBackground', 3, rarelyTrue, ({ services }, isInBackground) =>
+  defineAction('setBackground', 3, biasedBooleanArbitrary, ({ services }, isInBackground) =>
     services.appLifecycle.setForeground(!isInBackground),
   ),
   // Time passes while no timer runs, as in a suspended app.
-  defineAction('suspendTimers', 1, noArgument, () => jest.setSystemTime(Date.now() + 61_000)),
+  defineAction('suspendTimers', 1, nullArbitrary, () => jest.setSystemTime(Date.now() + 61_000)),
   defineAction(
     'setStorageFailure',
     4,
-    fc.tuple(fc.constantFrom('secureStorage', 'keyValueStorage'), rarelyTrue, rarelyTrue),
+    fc.tuple(
+      fc.constantFrom('secureStorage', 'keyValueStorage'),
+      biasedBooleanArbitrary,
+      biasedBooleanArbitrary,
+    ),
     ({ services }, [name, failsReads, failsWrites]) => {
       services[name].setReadFailure(failsReads);
       services[name].setWriteFailure(failsWrites);
     },
   ),
-  defineAction('setDiskFull', 1, rarelyTrue, ({ services }, isDiskFull) =>
+  defineAction('setDiskFull', 1, biasedBooleanArbitrary, ({ services }, isDiskFull) =>
     services.rideDatabase.setFaults({ isDiskFull }),
   ),
-  defineAction('throwError', 1, noArgument, ({ services, selectedScooter: { id, state } }) => {
+  defineAction('throwError', 1, nullArbitrary, ({ services, selectedScooter: { id, state } }) => {
     void services.uncaughtErrors.emitError(
       new Error(`Device ${id} rejected {"code":"${state.code}"}`),
     );
   }),
-  defineAction('restartApp', 3, noArgument, ({ harness }) => harness.restartApp()),
+  defineAction('restartApp', 3, nullArbitrary, ({ harness }) => harness.restartApp()),
 ];
 
 export const actionArbitrary = fc.oneof(...RIDER_ACTIONS, ...ENVIRONMENT_ACTIONS);

@@ -20,7 +20,7 @@ test.each([
   ['reply', (bytes: Uint8Array) => decodeReply({ op: 'getDeviceInfo' }, bytes)],
   ['acknowledgement', decodeAck],
   ['advertisement', (bytes: Uint8Array) => parseLocalName(Buffer.from(bytes).toString())],
-])('the %s parser returns an object or null for arbitrary bytes', (_name, parseBytes) => {
+])('the %s parser returns an object or null for arbitrary bytes', (_description, parseBytes) => {
   fc.assert(
     fc.property(bytesArbitrary, (bytes) => {
       expect(typeof parseBytes(bytes)).toBe('object');

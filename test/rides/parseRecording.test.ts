@@ -6,7 +6,7 @@ test.each([
   ['commas', `${HEADER}\n0,80,0\n500,79,2.5\n`],
   ['mixed line endings and empty rows', `${HEADER}\r\n0,80,0\n\n500,79,2.5\r\n,,`],
   ['semicolons and decimal commas', 'Distance M;Battery Pct;Elapsed Ms\n0;80;0\n2,5;79;500'],
-])('parses a recording with %s', (_, csv) => {
+])('parses a recording with %s', (_description, csv) => {
   expect(parseRecording(csv)).toEqual([
     { elapsedMs: 0, batteryPct: 80, distanceM: 0 },
     { elapsedMs: 500, batteryPct: 79, distanceM: 2.5 },

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderFirmware } from '../../../test/firmware/renderFirmware';
-import { advanceAppTime, pressButton, renderConnectedApp } from '../../../test/renderApp';
+import { renderConnectedApp } from '../../../test/renderApp';
+import { advanceAppTime, pressButton } from '../../../test/userActions';
 
 /** Every render that formats a number throws during the next 500 ms. */
 async function injectRenderError() {

@@ -3,13 +3,10 @@ import { Profiler } from 'react';
 
 import { RangeReadout } from './RangeReadout';
 import { FakeScooter } from '../../../test/fakeScooter/FakeScooter';
-import {
-  advanceAppTime,
-  createPreparedServices,
-  renderConnectedApp,
-} from '../../../test/renderApp';
+import { createPreparedServices, renderConnectedApp } from '../../../test/renderApp';
 import { renderAppWithRides } from '../../../test/rides/renderAppWithRides';
 import { seedRides } from '../../../test/rides/seedRides';
+import { advanceAppTime } from '../../../test/userActions';
 import { AppProvider } from '../../contexts/AppContext';
 import { colorsByScheme } from '../../theme';
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceAppTime, pressButton, renderConnectedApp } from '../../../test/renderApp';
+import { renderConnectedApp } from '../../../test/renderApp';
+import { advanceAppTime, pressButton } from '../../../test/userActions';
 
 test.each([
   ['Battery low', { batteryPct: 20 }],
@@ -30,5 +31,5 @@ test('hides a dismissed warning', async () => {
   await pressButton('Dismiss warning');
   await advanceAppTime(3000);
 
-  expect(screen.queryByText('Controller too hot')).toBeNull();
+  expect(screen.queryByText('Controller too hot')).not.toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import { Button, Sheet, TextField } from '.';
+import { pressButton } from '../../../test/userActions';
 
 function NameField() {
   const [name, setName] = useState('');
@@ -23,58 +24,52 @@ function SheetExample() {
   );
 }
 
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 afterEach(() => jest.restoreAllMocks());
 
-describe('Sheet', () => {
-  it('renders no children while closed', async () => {
-    await render(<SheetExample />);
+test('renders no children while closed', async () => {
+  await render(<SheetExample />);
 
-    expect(screen.queryByRole('heading', { name: 'Rename' })).toBeNull();
-  });
+  expect(screen.queryByRole('heading', { name: 'Rename' })).not.toBeOnTheScreen();
+});
 
-  it('renders its children when opened', async () => {
-    await render(<SheetExample />);
+test('renders its children when opened', async () => {
+  await render(<SheetExample />);
 
-    await pressButton('Open');
+  await pressButton('Open');
 
-    expect(await screen.findByRole('heading', { name: 'Rename' })).toBeOnTheScreen();
-  });
+  expect(await screen.findByRole('heading', { name: 'Rename' })).toBeOnTheScreen();
+});
 
-  it('unmounts its children when closed', async () => {
-    await render(<SheetExample />);
-    await pressButton('Open');
+test('unmounts its children when closed', async () => {
+  await render(<SheetExample />);
+  await pressButton('Open');
 
-    await pressButton('Done');
+  await pressButton('Done');
 
-    expect(screen.queryByRole('heading', { name: 'Rename' })).toBeNull();
-  });
+  expect(screen.queryByRole('heading', { name: 'Rename' })).not.toBeOnTheScreen();
+});
 
-  it('resets the state of its children when reopened', async () => {
-    await render(<SheetExample />);
-    await pressButton('Open');
-    await userEvent.type(await screen.findByLabelText('Name'), 'Commuter');
-    await pressButton('Done');
+test('resets the state of its children when reopened', async () => {
+  await render(<SheetExample />);
+  await pressButton('Open');
+  await userEvent.type(await screen.findByLabelText('Name'), 'Commuter');
+  await pressButton('Done');
 
-    await pressButton('Open');
+  await pressButton('Open');
 
-    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('');
-  });
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('');
+});
 
-  it('closes on the Android back button and consumes the event', async () => {
-    jest.replaceProperty(Platform, 'OS', 'android');
-    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-    await render(<SheetExample />);
-    await pressButton('Open');
-    await screen.findByRole('heading', { name: 'Rename' });
-    const [, handleBackPress] = addEventListener.mock.lastCall;
+test('closes on the Android back button and consumes the event', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await render(<SheetExample />);
+  await pressButton('Open');
+  await screen.findByRole('heading', { name: 'Rename' });
+  const [, handleBackPress] = addEventListener.mock.lastCall;
 
-    const isConsumed = await act(() => handleBackPress());
+  const isConsumed = await act(() => handleBackPress());
 
-    expect(isConsumed).toBe(true);
-    expect(screen.queryByRole('heading', { name: 'Rename' })).toBeNull();
-  });
+  expect(isConsumed).toBe(true);
+  expect(screen.queryByRole('heading', { name: 'Rename' })).not.toBeOnTheScreen();
 });

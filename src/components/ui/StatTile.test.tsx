@@ -12,24 +12,22 @@ async function getValueFontSize(tileWidth: number) {
   return StyleSheet.flatten(screen.getByText('12,345.6').props.style).fontSize;
 }
 
-describe('StatTile', () => {
-  it('reads label, value, unit and status as one phrase', async () => {
-    await render(
-      <StatTile icon="map" label="Total" measurement={TOTAL_DISTANCE} spokenStatus="stale" />,
-    );
+test('reads label, value, unit and status as one phrase', async () => {
+  await render(
+    <StatTile icon="map" label="Total" measurement={TOTAL_DISTANCE} spokenStatus="stale" />,
+  );
 
-    expect(screen.getByLabelText('Total, 12,345.6 kilometres, stale')).toBeOnTheScreen();
-  });
+  expect(screen.getByLabelText('Total, 12,345.6 kilometres, stale')).toBeOnTheScreen();
+});
 
-  it('shows a placeholder without a measurement', async () => {
-    await render(<StatTile icon="map" label="Total" measurement={null} />);
+test('shows a placeholder without a measurement', async () => {
+  await render(<StatTile icon="map" label="Total" measurement={null} />);
 
-    expect(screen.getByLabelText('Total, no value yet')).toHaveTextContent(/–/);
-  });
+  expect(screen.getByLabelText('Total, no value yet')).toHaveTextContent(/–/);
+});
 
-  it('shrinks a long value in a narrow tile', async () => {
-    await render(<StatTile icon="map" label="Total" measurement={TOTAL_DISTANCE} />);
+test('shrinks a long value in a narrow tile', async () => {
+  await render(<StatTile icon="map" label="Total" measurement={TOTAL_DISTANCE} />);
 
-    expect(await getValueFontSize(90)).toBeLessThan(await getValueFontSize(300));
-  });
+  expect(await getValueFontSize(90)).toBeLessThan(await getValueFontSize(300));
 });

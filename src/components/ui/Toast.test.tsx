@@ -3,26 +3,24 @@ import { AccessibilityInfo } from 'react-native';
 
 import { showToast, ToastHost } from './Toast';
 
-describe('showToast', () => {
-  beforeEach(async () => {
-    await render(<ToastHost />);
-    await act(() => showToast({ tone: 'success', message: 'Code changed.' }));
-  });
+beforeEach(async () => {
+  await render(<ToastHost />);
+  await act(() => showToast({ tone: 'success', message: 'Code changed.' }));
+});
 
-  it('shows the message as an alert', () => {
-    expect(screen.getByRole('alert', { name: 'Code changed.' })).toBeOnTheScreen();
-  });
+test('shows the message as an alert', () => {
+  expect(screen.getByRole('alert', { name: 'Code changed.' })).toBeOnTheScreen();
+});
 
-  it('announces the message to screen readers', () => {
-    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
-      'Code changed.',
-      { queue: true },
-    );
-  });
+test('announces the message to screen readers', () => {
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Code changed.',
+    { queue: true },
+  );
+});
 
-  it('hides the message after 4 s', async () => {
-    await act(() => jest.advanceTimersByTimeAsync(4000));
+test('hides the message after 4 s', async () => {
+  await act(() => jest.advanceTimersByTimeAsync(4000));
 
-    expect(screen.queryByText('Code changed.')).toBeNull();
-  });
+  expect(screen.queryByText('Code changed.')).not.toBeOnTheScreen();
 });

@@ -13,61 +13,59 @@ async function requestPermission(phoneState) {
   return adapter;
 }
 
-describe('createBleAdapter', () => {
-  it('creates no native client before the first call', () => {
-    resetPhone();
+test('creates no native client before the first call', () => {
+  resetPhone();
 
-    createBleAdapter();
+  createBleAdapter();
 
-    expect(bleStack.radio.isClientCreated).toBe(false);
-  });
-
-  it.each([
-    ['granted', 'ready'],
-    // iOS never shows its prompt a second time.
-    ['denied', IS_ANDROID ? 'permissionDenied' : 'permissionBlocked'],
-    ['blocked', 'permissionBlocked'],
-  ])('maps the answer %s to status %s', async (promptAnswer, expectedStatus) => {
-    const adapter = await requestPermission({ promptAnswer });
-
-    expect(await waitForResult(adapter.getStatus())).toBe(expectedStatus);
-  });
-
-  it('reports ready after a blocked permission is granted in the system settings', async () => {
-    const adapter = await requestPermission({ promptAnswer: 'blocked' });
-
-    phone.permission = 'granted';
-
-    expect(await waitForResult(adapter.getStatus())).toBe('ready');
-  });
-
-  it('reports poweredOff while Bluetooth is disabled', async () => {
-    const adapter = await requestPermission({ isBluetoothOn: false });
-
-    expect(await waitForResult(adapter.getStatus())).toBe('poweredOff');
-  });
-
-  it('notifies a subscriber when Bluetooth is disabled', async () => {
-    const adapter = await requestPermission({});
-    const onChange = jest.fn();
-    adapter.subscribe(onChange);
-
-    setBluetoothOn(false);
-    await flushNativeCalls();
-
-    expect(onChange).toHaveBeenCalledTimes(1);
-  });
-
-  if (IS_ANDROID) {
-    it.each([
-      [30, ['ACCESS_FINE_LOCATION']],
-      [31, ['BLUETOOTH_SCAN', 'BLUETOOTH_CONNECT']],
-    ])('on API level %d, requests %j', async (androidApiLevel, expectedNames) => {
-      await requestPermission({ androidApiLevel });
-
-      expect(PermissionsAndroid.requestMultiplePermissions).toHaveBeenLastCalledWith(
-        expectedNames.map((name) => `android.permission.${name}`),
-      );
-    });
-  }
+  expect(bleStack.radio.isClientCreated).toBe(false);
 });
+
+test.each([
+  ['granted', 'ready'],
+  // iOS never shows its prompt a second time.
+  ['denied', IS_ANDROID ? 'permissionDenied' : 'permissionBlocked'],
+  ['blocked', 'permissionBlocked'],
+])('maps the answer %s to status %s', async (promptAnswer, expectedStatus) => {
+  const adapter = await requestPermission({ promptAnswer });
+
+  expect(await waitForResult(adapter.getStatus())).toBe(expectedStatus);
+});
+
+test('reports ready after a blocked permission is granted in the system settings', async () => {
+  const adapter = await requestPermission({ promptAnswer: 'blocked' });
+
+  phone.permission = 'granted';
+
+  expect(await waitForResult(adapter.getStatus())).toBe('ready');
+});
+
+test('reports poweredOff while Bluetooth is disabled', async () => {
+  const adapter = await requestPermission({ isBluetoothOn: false });
+
+  expect(await waitForResult(adapter.getStatus())).toBe('poweredOff');
+});
+
+test('notifies a subscriber when Bluetooth is disabled', async () => {
+  const adapter = await requestPermission({});
+  const onChange = jest.fn();
+  adapter.subscribe(onChange);
+
+  setBluetoothOn(false);
+  await flushNativeCalls();
+
+  expect(onChange).toHaveBeenCalledTimes(1);
+});
+
+if (IS_ANDROID) {
+  test.each([
+    [30, ['ACCESS_FINE_LOCATION']],
+    [31, ['BLUETOOTH_SCAN', 'BLUETOOTH_CONNECT']],
+  ])('on API level %d, requests %j', async (androidApiLevel, expectedNames) => {
+    await requestPermission({ androidApiLevel });
+
+    expect(PermissionsAndroid.requestMultiplePermissions).toHaveBeenLastCalledWith(
+      expectedNames.map((name) => `android.permission.${name}`),
+    );
+  });
+}

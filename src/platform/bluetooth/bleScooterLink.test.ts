@@ -20,7 +20,7 @@ beforeEach(() => {
 });
 
 describe('scan', () => {
-  it('stops the native scan when the last listener unsubscribes', async () => {
+  test('stops the native scan when the last listener unsubscribes', async () => {
     const { stopScan } = startScan(link);
     await flushNativeCalls();
 
@@ -29,14 +29,14 @@ describe('scan', () => {
     expect(bleStack.radio.isScanning).toBe(false);
   });
 
-  it('starts no native scan for a listener that unsubscribes at once', async () => {
+  test('starts no native scan for a listener that unsubscribes at once', async () => {
     startScan(link).stopScan();
     await flushNativeCalls();
 
     expect(bleStack.radio.isScanning).toBe(false);
   });
 
-  it('finds the scooter without an error on the sixth start within 30 s', async () => {
+  test('finds the scooter without an error on the sixth start within 30 s', async () => {
     for (let startCount = 0; startCount < 5; startCount += 1) {
       const { stopScan } = startScan(link);
       await flushNativeCalls();
@@ -50,7 +50,7 @@ describe('scan', () => {
     expect(onAdvertisement).toHaveBeenCalled();
   });
 
-  it('discards an advertisement whose RSSI is unavailable', async () => {
+  test('discards an advertisement whose RSSI is unavailable', async () => {
     scooter.update({ rssi: 127 });
 
     const { onAdvertisement } = startScan(link);
@@ -60,7 +60,7 @@ describe('scan', () => {
   });
 
   if (IS_ANDROID) {
-    it.each([
+    test.each([
       [30, ['locationOff']],
       [31, []],
     ])('on API level %d with location off, reports %j', async (androidApiLevel, expectedKinds) => {
@@ -75,7 +75,7 @@ describe('scan', () => {
 });
 
 describe('connect', () => {
-  it('omits the device ID from an error', async () => {
+  test('omits the device ID from an error', async () => {
     scooter.faults.isRefusingConnections = true;
 
     const error = await waitForResult(startConnect(link, scooter).attempt).catch((cause) => cause);
@@ -84,7 +84,7 @@ describe('connect', () => {
     expect(JSON.stringify(error, Object.getOwnPropertyNames(error))).not.toContain(scooter.id);
   });
 
-  it('drops the connection when a monitor fails', async () => {
+  test('drops the connection when a monitor fails', async () => {
     const { connection, onDisconnect } = await openConnection(link, scooter);
     link.subscribe(connection, 'telemetry', jest.fn());
 
@@ -95,7 +95,7 @@ describe('connect', () => {
     expect(scooter.isConnected).toBe(false);
   });
 
-  it('leaves no native listener or timer after an abort', async () => {
+  test('leaves no native listener or timer after an abort', async () => {
     const { connection, controller } = await openConnection(link, scooter);
     link.subscribe(connection, 'telemetry', jest.fn());
 
@@ -109,7 +109,7 @@ describe('connect', () => {
 });
 
 describe('setPriority', () => {
-  it("passes Android's CONNECTION_PRIORITY constants", async () => {
+  test("passes Android's CONNECTION_PRIORITY constants", async () => {
     const { connection } = await openConnection(link, scooter);
 
     await waitForResult(link.setPriority(connection, 'high'));

@@ -86,7 +86,7 @@ test.each([
 test.each([
   ['a network error', () => Promise.reject(new TypeError('Network request failed'))],
   ['a captive portal’s page', async () => new Response('<html>Sign in</html>')],
-])('reports unavailable for %s', async (_title, fetch) => {
+])('reports unavailable for %s', async (_description, fetch) => {
   const client = createApiClient({ baseUrl: FAKE_SERVER_URL, fetch });
 
   expect(await client.getLatestRelease('premiumA')).toEqual(UNAVAILABLE);

@@ -148,7 +148,7 @@ describe('disturbances', () => {
     ['a descent that recharges the battery', -0.3],
     ['zero consumption', 0],
     ['near-zero consumption', 0.05],
-  ])('grows by less than half during 20 km of %s', (_, pctPerKm) => {
+  ])('grows by less than half during 20 km of %s', (_description, pctPerKm) => {
     const replay = createLearnedReplay();
 
     replay.rideDistance(20_000, { pctPerKm });
