@@ -3,12 +3,11 @@
 // With --check, it compares instead of writing. It then takes the bundled packages from the
 // existing file rather than from an export, which makes it fast: a new or updated dependency still
 // changes the result.
-import { execSync } from 'node:child_process';
-import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { dependencies } from '../package.json';
+import { createTemporaryDirectory, runExpo } from './runExpo';
 import type { LicenseData } from '../src/types/licenses';
 
 const OUTPUT_PATH = 'src/generated/licenses.json';
@@ -46,26 +45,19 @@ function getPackageId({ name, version }: { name: string; version: string }): str
 }
 
 function findBundledPackageIds(): Set<string> {
-  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'voltdeck-licenses-'));
-  try {
-    execSync(`npx expo export --no-bytecode --source-maps --output-dir "${outputDirectory}"`, {
-      stdio: 'inherit',
-    });
-    const directories = new Set(
-      readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' })
-        .filter((fileName) => fileName.endsWith('.map'))
-        .flatMap(
-          (fileName) =>
-            readJson<{ sources: string[] }>(path.join(outputDirectory, fileName)).sources,
-        )
-        .map((source) => source.replaceAll('\\', '/').match(PACKAGE_DIRECTORY_PATTERN)?.[0]),
-    );
-    return new Set(
-      lockedPackages.filter(({ directory }) => directories.has(directory)).map(getPackageId),
-    );
-  } finally {
-    rmSync(outputDirectory, { recursive: true, force: true });
-  }
+  const outputDirectory = createTemporaryDirectory();
+  runExpo(['export', '--no-bytecode', '--source-maps', '--output-dir', outputDirectory]);
+  const directories = new Set(
+    readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' })
+      .filter((fileName) => fileName.endsWith('.map'))
+      .flatMap(
+        (fileName) => readJson<{ sources: string[] }>(path.join(outputDirectory, fileName)).sources,
+      )
+      .map((source) => source.replaceAll('\\', '/').match(PACKAGE_DIRECTORY_PATTERN)?.[0]),
+  );
+  return new Set(
+    lockedPackages.filter(({ directory }) => directories.has(directory)).map(getPackageId),
+  );
 }
 
 /** Such a package can ship without having a module in the JavaScript bundle. */

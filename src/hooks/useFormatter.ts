@@ -1,8 +1,8 @@
-import { useContext } from 'react';
+import { use } from 'react';
 
 import { LocaleContext } from '../contexts/LocaleContext';
 import type { Formatter } from '../i18n/locale';
 
 export function useFormatter(): Formatter {
-  return useContext(LocaleContext).formatter;
+  return use(LocaleContext).formatter;
 }

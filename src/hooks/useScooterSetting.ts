@@ -1,8 +1,5 @@
-import { useServices } from './useAppContext';
+import { useActionErrorFeedback } from './useActionErrorFeedback';
 import { useSession, useSessionState } from './useSession';
-import { useTranslations } from './useTranslations';
-import { showToast } from '../components/ui';
-import { getActionErrorMessage } from '../i18n/actionErrorMessage';
 import {
   selectIsLive,
   type SettingName,
@@ -23,8 +20,7 @@ interface ScooterSetting<Value> {
 export function useScooterSetting<Name extends SettingName>(
   name: Name,
 ): ScooterSetting<SettingValues[Name]> {
-  const translations = useTranslations();
-  const { haptics } = useServices();
+  const reportActionError = useActionErrorFeedback();
   const session = useSession();
   const confirmedValues = useSessionState<SettingLookup | null>((state) => state.settings);
   const pendingValues = useSessionState<SettingLookup>((state) => state.pendingSettings);
@@ -33,10 +29,7 @@ export function useScooterSetting<Name extends SettingName>(
   async function changeValue(value: SettingValues[Name]): Promise<boolean> {
     if (!session) return false;
     const result = await session.controls.changeSetting(name, value);
-    if (!result.ok) {
-      haptics.playFeedback('error');
-      showToast({ tone: 'danger', message: getActionErrorMessage(result.err, translations) });
-    }
+    if (!result.ok) reportActionError(result.err);
     return result.ok;
   }
 

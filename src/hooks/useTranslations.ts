@@ -1,8 +1,8 @@
-import { useContext } from 'react';
+import { use } from 'react';
 
 import { LocaleContext } from '../contexts/LocaleContext';
 import type { Translations } from '../i18n/locales/en';
 
 export function useTranslations(): Translations {
-  return useContext(LocaleContext).translations;
+  return use(LocaleContext).translations;
 }

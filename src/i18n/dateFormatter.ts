@@ -1,3 +1,4 @@
+import { getStartOfDay } from '../services/rides/calendarDays';
 import type { Timestamp } from '../types/scooter';
 
 const MS_PER_DAY = 86_400_000;
@@ -16,15 +17,11 @@ export interface DateFormatter {
 
 /** Counts local calendar days. Rounding absorbs the 23- and 25-hour days of daylight saving. */
 export function getDaysAgo(timestamp: Timestamp): number {
-  const startOfToday = new Date().setHours(0, 0, 0, 0);
-  const startOfDay = new Date(timestamp).setHours(0, 0, 0, 0);
-  return Math.round((startOfToday - startOfDay) / MS_PER_DAY);
+  return Math.round((getStartOfDay(Date.now()) - getStartOfDay(timestamp)) / MS_PER_DAY);
 }
 
 function getHourOptions(uses24hourClock: boolean | null): Intl.DateTimeFormatOptions {
-  if (uses24hourClock === null) {
-    return { hour: 'numeric' };
-  }
+  if (uses24hourClock === null) return { hour: 'numeric' };
   return uses24hourClock
     ? { hour: '2-digit', hourCycle: 'h23' }
     : { hour: 'numeric', hourCycle: 'h12' };
@@ -51,15 +48,9 @@ export function createDateFormatter(
 
   function formatDay(timestamp: Timestamp): string {
     const daysAgo = getDaysAgo(timestamp);
-    if (daysAgo === 0) {
-      return dayNames.today;
-    }
-    if (daysAgo === 1) {
-      return dayNames.yesterday;
-    }
-    if (daysAgo > 1 && daysAgo < DAYS_PER_WEEK) {
-      return formatWeekday(timestamp);
-    }
+    if (daysAgo === 0) return dayNames.today;
+    if (daysAgo === 1) return dayNames.yesterday;
+    if (daysAgo > 1 && daysAgo < DAYS_PER_WEEK) return formatWeekday(timestamp);
     const isCurrentYear = new Date(timestamp).getFullYear() === new Date().getFullYear();
     return isCurrentYear ? formatDate(timestamp) : formatDateWithYear(timestamp);
   }

@@ -12,19 +12,20 @@ type SpokenUnits = Translations['common']['spokenUnits'];
 export interface MeasurementFormatter {
   convertSpeed: (speedKmh: number) => number;
 
-  // `fractionDigits` defaults to 1.
+  /** `fractionDigits` defaults to 1. */
   formatSpeed: (speedKmh: number, fractionDigits?: number) => Measurement;
+  /** `fractionDigits` defaults to 1. */
   formatDistance: (distanceKm: number, fractionDigits?: number) => Measurement;
-  formatTemperature: (temperatureC: number, fractionDigits?: number) => Measurement;
-  formatEnergyPerDistance: (whPerKm: number, fractionDigits?: number) => Measurement;
-  formatVoltage: (voltageV: number, fractionDigits?: number) => Measurement;
-  formatCurrent: (currentA: number, fractionDigits?: number) => Measurement;
+  formatTemperature: (temperatureC: number) => Measurement;
+  formatEnergyPerDistance: (whPerKm: number) => Measurement;
+  formatVoltage: (voltageV: number) => Measurement;
+  formatCurrent: (currentA: number) => Measurement;
 
-  // `fractionDigits` defaults to 0.
+  /** `fractionDigits` defaults to 0. */
   formatNumber: (value: number, fractionDigits?: number) => string;
-  formatPercent: (valuePct: number, fractionDigits?: number) => Measurement;
-  formatPower: (powerW: number, fractionDigits?: number) => Measurement;
-  formatEnergy: (energyWh: number, fractionDigits?: number) => Measurement;
+  formatPercent: (valuePct: number) => Measurement;
+  formatPower: (powerW: number) => Measurement;
+  formatEnergy: (energyWh: number) => Measurement;
 
   /** "45 s", "24 min" or "1:05 h". */
   formatDuration: (durationMs: number) => Measurement;
@@ -73,12 +74,8 @@ export function createMeasurementFormatter(
   function formatDuration(durationMs: number): Measurement {
     const seconds = Math.round(durationMs / 1000);
     const minutes = Math.round(durationMs / 60_000);
-    if (seconds < 60) {
-      return formatQuantity(seconds, 0, 's');
-    }
-    if (minutes < 60) {
-      return formatQuantity(minutes, 0, 'min');
-    }
+    if (seconds < 60) return formatQuantity(seconds, 0, 's');
+    if (minutes < 60) return formatQuantity(minutes, 0, 'min');
     return { value: formatBase60(minutes), unit: 'h', spokenUnit: spokenUnits.h };
   }
 
@@ -90,15 +87,15 @@ export function createMeasurementFormatter(
       formatQuantity(convertDistance(speedKmh), digits, usesMiles ? 'mph' : 'km/h'),
     formatDistance: (distanceKm, digits = 1) =>
       formatQuantity(convertDistance(distanceKm), digits, units.distanceUnit),
-    formatTemperature: (temperatureC, digits = 1) =>
-      formatQuantity(convertTemperature(temperatureC), digits, usesFahrenheit ? '°F' : '°C'),
-    formatEnergyPerDistance: (whPerKm, digits = 1) =>
-      formatQuantity(whPerKm / convertDistance(1), digits, `Wh/${units.distanceUnit}`),
-    formatVoltage: (voltageV, digits = 1) => formatQuantity(voltageV, digits, 'V'),
-    formatCurrent: (currentA, digits = 1) => formatQuantity(currentA, digits, 'A'),
-    formatPercent: (valuePct, digits = 0) => formatQuantity(valuePct, digits, '%'),
-    formatPower: (powerW, digits = 0) => formatQuantity(powerW, digits, 'W'),
-    formatEnergy: (energyWh, digits = 0) => formatQuantity(energyWh, digits, 'Wh'),
+    formatTemperature: (temperatureC) =>
+      formatQuantity(convertTemperature(temperatureC), 1, usesFahrenheit ? '°F' : '°C'),
+    formatEnergyPerDistance: (whPerKm) =>
+      formatQuantity(whPerKm / convertDistance(1), 1, `Wh/${units.distanceUnit}`),
+    formatVoltage: (voltageV) => formatQuantity(voltageV, 1, 'V'),
+    formatCurrent: (currentA) => formatQuantity(currentA, 1, 'A'),
+    formatPercent: (valuePct) => formatQuantity(valuePct, 0, '%'),
+    formatPower: (powerW) => formatQuantity(powerW, 0, 'W'),
+    formatEnergy: (energyWh) => formatQuantity(energyWh, 0, 'Wh'),
     formatByteSize: (sizeBytes, totalBytes = sizeBytes) =>
       totalBytes < BYTES_PER_MB
         ? formatQuantity(sizeBytes / BYTES_PER_KB, 0, 'KB')

@@ -1,4 +1,4 @@
-import { rejectOnAbort } from './rejectOnAbort';
+import { rejectOnAbort } from '../utils/rejectOnAbort';
 
 /**
  * Resolves once the whole body has arrived. On Android, Expo's `response.text()` never settles if

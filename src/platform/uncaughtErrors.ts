@@ -1,4 +1,5 @@
 import type { UncaughtErrors } from '../services/phone';
+import { withTimeout } from '../utils/withTimeout';
 
 const FATAL_ERROR_TIMEOUT_MS = 1500;
 
@@ -34,8 +35,8 @@ export function createUncaughtErrors(): UncaughtErrors {
         if (!isFatal) return previousHandler(error, false);
 
         // The previous handler terminates the process.
-        const timeout = new Promise((resolve) => setTimeout(resolve, FATAL_ERROR_TIMEOUT_MS));
-        void Promise.race([completion, timeout]).then(() => previousHandler(error, true));
+        const forwardError = (): void => previousHandler(error, true);
+        withTimeout(completion, FATAL_ERROR_TIMEOUT_MS).then(forwardError, forwardError);
       });
       return () => ErrorUtils.setGlobalHandler(previousHandler);
     },

@@ -3,7 +3,7 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { LockoutBanner } from '../components/connection/LockoutBanner';
 import { ConnectionNotice } from '../components/settings/ConnectionNotice';
-import { Banner, Button, CodeInput, navigateBack, Screen, showToast, Text } from '../components/ui';
+import { Banner, Button, CodeInput, Screen, showToast, Text } from '../components/ui';
 import { type CodeField, useCodeChangeForm } from '../hooks/useCodeChangeForm';
 import { useLockoutRemainingMs } from '../hooks/useLockoutRemainingMs';
 import { useSessionState } from '../hooks/useSession';
@@ -11,6 +11,7 @@ import { useTranslations } from '../hooks/useTranslations';
 import { type CodeChangeErrors, validateCodeChange } from '../services/scooter/accessCode';
 import { selectIsLive } from '../services/scooter/sessionState';
 import { spacing } from '../theme';
+import { navigateBack } from '../utils/navigateBack';
 
 const FIELDS: CodeField[] = ['currentCode', 'newCode', 'repeatedCode'];
 

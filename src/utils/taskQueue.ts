@@ -5,7 +5,7 @@ export function createTaskQueue(): EnqueueTask {
   let tail: Promise<unknown> = Promise.resolve();
   return (task) => {
     const result = tail.then(task);
-    tail = result.catch(() => undefined);
+    tail = result.catch(() => {});
     return result;
   };
 }

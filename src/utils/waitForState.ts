@@ -1,23 +1,23 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-/** Resolves to true once `predicate` holds for the store's state, or to false after `timeoutMs`. */
+/** Resolves once `predicate` holds for the store's state, or after `timeoutMs`. */
 export function waitForState<State>(
   store: StoreApi<State>,
   predicate: (state: State) => boolean,
   timeoutMs: number,
-): Promise<boolean> {
-  if (predicate(store.getState())) return Promise.resolve(true);
+): Promise<void> {
+  if (predicate(store.getState())) return Promise.resolve();
 
   return new Promise((resolve) => {
-    const timer = setTimeout(() => finishWaiting(false), timeoutMs);
+    const timer = setTimeout(finishWaiting, timeoutMs);
     const unsubscribe = store.subscribe((state) => {
-      if (predicate(state)) finishWaiting(true);
+      if (predicate(state)) finishWaiting();
     });
 
-    function finishWaiting(isSatisfied: boolean): void {
+    function finishWaiting(): void {
       clearTimeout(timer);
       unsubscribe();
-      resolve(isSatisfied);
+      resolve();
     }
   });
 }

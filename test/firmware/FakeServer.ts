@@ -5,6 +5,7 @@ import { createRandomBytes } from './random';
 import type { CrashReport } from '../../src/services/api/apiClient';
 import type { FirmwareRelease } from '../../src/types/firmware';
 import type { ModelCode } from '../../src/types/scooter';
+import { rejectOnAbort } from '../../src/utils/rejectOnAbort';
 
 export const FAKE_SERVER_URL = 'https://firmware.invalid';
 
@@ -25,13 +26,9 @@ function createJsonResponse(body: unknown, status = 200): Response {
 }
 
 function waitUnlessAborted(delayMs: number, signal: AbortSignal): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(resolve, delayMs);
-    signal.addEventListener('abort', () => {
-      clearTimeout(timer);
-      reject(new Error('The request was aborted'));
-    });
-  });
+  let timer: ReturnType<typeof setTimeout>;
+  const delay = new Promise<void>((resolve) => (timer = setTimeout(resolve, delayMs)));
+  return rejectOnAbort(delay, signal).finally(() => clearTimeout(timer));
 }
 
 /** Answers the HTTP API in process, with the same release for every model. */

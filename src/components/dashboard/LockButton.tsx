@@ -1,20 +1,21 @@
 import { useRef, useState, type ReactElement } from 'react';
 
 import { LockConfirmationSheet } from './LockConfirmationSheet';
+import { useActionErrorFeedback } from '../../hooks/useActionErrorFeedback';
 import { useServices } from '../../hooks/useAppContext';
 import { useSession, useSessionState } from '../../hooks/useSession';
 import { useTranslations } from '../../hooks/useTranslations';
-import { getActionErrorMessage } from '../../i18n/actionErrorMessage';
 import type { ActionResult } from '../../services/scooter/actionResult';
 import { selectIsLive } from '../../services/scooter/sessionState';
-import { Button, showToast } from '../ui';
+import { Button } from '../ui';
 
 /** The scooter can confirm between the taps of a double tap, and the second would undo the first. */
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
 export function LockButton({ size }: { size: 'regular' | 'large' }): ReactElement {
-  const translations = useTranslations();
+  const { dashboard } = useTranslations();
   const { haptics } = useServices();
+  const reportActionError = useActionErrorFeedback();
   const controls = useSession()?.controls;
   const isLive = useSessionState(selectIsLive);
   const isLocked = useSessionState((state) => state.lockState?.locked ?? false);
@@ -28,8 +29,7 @@ export function LockButton({ size }: { size: 'regular' | 'large' }): ReactElemen
     } else if (result.err === 'CONFIRMATION_REQUIRED') {
       setIsConfirming(true);
     } else if (result.err !== 'ALREADY_PENDING') {
-      haptics.playFeedback('error');
-      showToast({ tone: 'danger', message: getActionErrorMessage(result.err, translations) });
+      reportActionError(result.err);
     }
   }
 
@@ -47,7 +47,7 @@ export function LockButton({ size }: { size: 'regular' | 'large' }): ReactElemen
   return (
     <>
       <Button
-        label={isLocked ? translations.dashboard.unlock : translations.dashboard.lock}
+        label={isLocked ? dashboard.unlock : dashboard.lock}
         icon={isLocked ? 'lock-closed' : 'lock-open-outline'}
         variant={isLocked ? 'primary' : 'secondary'}
         size={size}

@@ -33,8 +33,9 @@ function TelemetryTile({ field, icon, formatValue }: TelemetryTileProps): ReactE
     const spokenStatus = measurement ? dashboard.outdated : undefined;
     return <StatTile {...tileProps} variant="muted" spokenStatus={spokenStatus} />;
   }
-  if (isOverheated)
+  if (isOverheated) {
     return <StatTile {...tileProps} variant="alert" spokenStatus={dashboard.tooHot} />;
+  }
   return <StatTile {...tileProps} />;
 }
 

@@ -15,32 +15,32 @@ interface CheckStatusProps {
 
 function describeCheck(
   check: ReleaseCheck | null,
-  text: Translations['firmware'],
+  firmware: Translations['firmware'],
 ): ComponentProps<typeof EmptyState> {
-  if (!check) return { icon: 'cloud-download-outline', title: text.checking, isPulsing: true };
-  if (!check.failure) return { icon: 'checkmark', tone: 'success', ...text.upToDate };
+  if (!check) return { icon: 'cloud-download-outline', title: firmware.checking, isPulsing: true };
+  if (!check.failure) return { icon: 'checkmark', tone: 'success', ...firmware.upToDate };
   return {
     icon: 'cloud-offline-outline',
     tone: 'warning',
-    title: text.cannotCheck,
-    message: text.checkFailures[check.failure],
+    title: firmware.cannotCheck,
+    message: firmware.checkFailures[check.failure],
   };
 }
 
 /** The Firmware screen while there is nothing to install. */
 export function CheckStatus({ installedVersion, check }: CheckStatusProps): ReactElement {
-  const { firmware: text } = useTranslations();
+  const { firmware } = useTranslations();
   const checkForUpdate = useFirmwareState((state) => state.checkForUpdate);
-  const status = describeCheck(check, text);
+  const status = describeCheck(check, firmware);
   useAnnouncement(status.title);
 
   return (
     <Screen
-      title={text.title}
+      title={firmware.title}
       footer={
         check && (
           <Button
-            label={text.checkAgain}
+            label={firmware.checkAgain}
             variant={check.failure ? 'primary' : 'secondary'}
             onPress={checkForUpdate}
           />

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
+import { useActionErrorFeedback } from '../../hooks/useActionErrorFeedback';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useAppContext';
 import { usePreconditionStatuses } from '../../hooks/useFirmware';
 import { useSession, useSessionState } from '../../hooks/useSession';
 import { useTranslations } from '../../hooks/useTranslations';
-import { getActionErrorMessage } from '../../i18n/actionErrorMessage';
 import { findUnmetPrecondition } from '../../services/firmware/preconditions';
 import type { Precondition } from '../../types/firmware';
-import { Banner, type IconName, showToast, Spinner } from '../ui';
+import { Banner, type IconName, Spinner } from '../ui';
 
 const PRECONDITION_ICONS: Record<Precondition, IconName> = {
   connection: 'bluetooth',
@@ -20,21 +20,20 @@ const PRECONDITION_ICONS: Record<Precondition, IconName> = {
 
 /** Names the first unmet precondition, and offers to lock an unlocked scooter. */
 export function PreconditionBanner(): ReactElement | null {
-  const translations = useTranslations();
-  const { firmware: text } = translations;
+  const { firmware } = useTranslations();
   const { haptics } = useServices();
+  const reportActionError = useActionErrorFeedback();
   const session = useSession();
   const isLockPending = useSessionState((state) => state.isLockPending);
   const precondition = findUnmetPrecondition(usePreconditionStatuses());
-  useAnnouncement(precondition && text.errors[precondition].title);
+  useAnnouncement(precondition && firmware.errors[precondition].title);
 
   if (!precondition || !session) return null;
 
   const lockScooter = async (): Promise<void> => {
     const result = await session.controls.lockScooter();
-    haptics.playFeedback(result.ok ? 'success' : 'error');
-    if (result.ok) return;
-    showToast({ tone: 'danger', message: getActionErrorMessage(result.err, translations) });
+    if (result.ok) haptics.playFeedback('success');
+    else reportActionError(result.err);
   };
   const canLock = precondition === 'lock' && !isLockPending;
 
@@ -42,8 +41,8 @@ export function PreconditionBanner(): ReactElement | null {
     <Banner
       tone="danger"
       icon={PRECONDITION_ICONS[precondition]}
-      {...text.errors[precondition]}
-      action={canLock ? { label: text.lock, onPress: lockScooter } : undefined}
+      {...firmware.errors[precondition]}
+      action={canLock ? { label: firmware.lock, onPress: lockScooter } : undefined}
       trailing={isLockPending && <Spinner />}
     />
   );

@@ -16,7 +16,7 @@ const STATUS_ICONS: Record<PreconditionStatus, ComponentProps<typeof Icon>> = {
 };
 
 export function PreconditionChecklist(): ReactElement {
-  const { firmware: text } = useTranslations();
+  const { firmware } = useTranslations();
   const { formatPercent } = useFormatter();
   const statuses = usePreconditionStatuses();
   const phoneBatteryPct = useFirmwareState((state) => state.phoneBatteryPct ?? undefined);
@@ -24,9 +24,12 @@ export function PreconditionChecklist(): ReactElement {
     selectIsLive(state) ? state.telemetry?.batteryPct : undefined,
   );
 
-  function renderRow(precondition: keyof typeof text.checklist, batteryPct?: number): ReactElement {
+  function renderRow(
+    precondition: keyof typeof firmware.checklist,
+    batteryPct?: number,
+  ): ReactElement {
     const status = statuses[precondition];
-    const title = text.checklist[precondition];
+    const title = firmware.checklist[precondition];
     const value = batteryPct === undefined ? undefined : toText(formatPercent(batteryPct));
     return (
       <ListRow
@@ -34,7 +37,7 @@ export function PreconditionChecklist(): ReactElement {
         title={title}
         value={value}
         valueColor={status === 'unmet' ? 'danger' : undefined}
-        accessibilityLabel={[title, text.checklistStatuses[status], value]
+        accessibilityLabel={[title, firmware.checklistStatuses[status], value]
           .filter(Boolean)
           .join(', ')}
       />
@@ -42,7 +45,7 @@ export function PreconditionChecklist(): ReactElement {
   }
 
   return (
-    <Section title={text.checklistTitle}>
+    <Section title={firmware.checklistTitle}>
       <ListGroup>
         {renderRow('scooterBattery', scooterBatteryPct)}
         {renderRow('lock')}

@@ -19,7 +19,7 @@ const STROKE_WIDTH = 14;
 
 export function ProgressRing({ job }: { job: RunningFirmwareJob }): ReactElement {
   const { colors } = useTheme();
-  const { firmware: text } = useTranslations();
+  const { firmware } = useTranslations();
   const { formatDuration, formatPercent } = useFormatter();
   const preferredSize = useWindowDimensions().height * RING_TO_WINDOW_HEIGHT_RATIO;
   const ringSize = Math.max(MIN_RING_SIZE, Math.min(MAX_RING_SIZE, preferredSize));
@@ -28,9 +28,9 @@ export function ProgressRing({ job }: { job: RunningFirmwareJob }): ReactElement
   const percentage = formatPercent(progressPct);
 
   function getCaption(): string | null {
-    if (job.isReconnecting) return text.attempt(job.attemptNumber, MAX_ATTEMPT_COUNT);
+    if (job.isReconnecting) return firmware.attempt(job.attemptNumber, MAX_ATTEMPT_COUNT);
     if (!job.remainingSeconds) return null;
-    return text.timeLeft(toText(formatDuration(job.remainingSeconds * 1000)));
+    return firmware.timeLeft(toText(formatDuration(job.remainingSeconds * 1000)));
   }
   const caption = getCaption();
 
@@ -38,7 +38,7 @@ export function ProgressRing({ job }: { job: RunningFirmwareJob }): ReactElement
     <View
       accessible
       role="progressbar"
-      aria-label={[text.steps[job.state], caption].filter(Boolean).join(', ')}
+      aria-label={[firmware.steps[job.state], caption].filter(Boolean).join(', ')}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={progressPct}

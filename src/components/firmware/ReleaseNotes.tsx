@@ -12,7 +12,7 @@ const MAX_UNCOLLAPSED_LENGTH = 200;
 /** Long notes start collapsed, so that the checklist below them stays in view. */
 export function ReleaseNotes({ notes }: { notes: string }): ReactElement {
   const { colors } = useTheme();
-  const { firmware: text } = useTranslations();
+  const { firmware } = useTranslations();
   const [isExpanded, setIsExpanded] = useState(false);
   const isLong =
     notes.length > MAX_UNCOLLAPSED_LENGTH || notes.split('\n').length > COLLAPSED_LINE_COUNT + 1;
@@ -20,7 +20,7 @@ export function ReleaseNotes({ notes }: { notes: string }): ReactElement {
   return (
     <View style={[styles.notes, { borderColor: colors.outline }]}>
       <Text role="heading" variant="headline">
-        {text.releaseNotes}
+        {firmware.releaseNotes}
       </Text>
       <Text
         color="foregroundSecondary"
@@ -30,7 +30,7 @@ export function ReleaseNotes({ notes }: { notes: string }): ReactElement {
       </Text>
       {isLong && (
         <Button
-          label={isExpanded ? text.showLess : text.showMore}
+          label={isExpanded ? firmware.showLess : firmware.showMore}
           variant="ghost"
           size="small"
           onPress={() => setIsExpanded(!isExpanded)}

@@ -21,19 +21,19 @@ interface UpdateOfferProps {
 }
 
 export function UpdateOffer({ installedVersion, check, release }: UpdateOfferProps): ReactElement {
-  const { firmware: text } = useTranslations();
+  const { firmware } = useTranslations();
   const wasStartBlocked = useFirmwareState((state) => state.wasStartBlocked);
   const startUpdate = useFirmwareState((state) => state.startUpdate);
-  const statusLabel = check.isDownloaded ? text.readyToInstall : text.updateAvailable;
+  const statusLabel = check.isDownloaded ? firmware.readyToInstall : firmware.updateAvailable;
   useAnnouncement(statusLabel);
 
   return (
     <Screen
-      title={text.title}
+      title={firmware.title}
       footer={
         <>
           {wasStartBlocked && <PreconditionBanner />}
-          <Button label={text.update} onPress={startUpdate} />
+          <Button label={firmware.update} onPress={startUpdate} />
         </>
       }
     >
@@ -42,8 +42,8 @@ export function UpdateOffer({ installedVersion, check, release }: UpdateOfferPro
         <Banner
           tone="warning"
           icon="cloud-offline-outline"
-          title={text.cannotCheck}
-          message={text.installableOffline}
+          title={firmware.cannotCheck}
+          message={firmware.installableOffline}
         />
       )}
       <Card style={styles.card}>
@@ -52,7 +52,7 @@ export function UpdateOffer({ installedVersion, check, release }: UpdateOfferPro
           isUpgrade
           installedVersion={installedVersion}
           latestVersion={release.version}
-          latestLabel={check.failure ? text.downloaded : text.latest}
+          latestLabel={check.failure ? firmware.downloaded : firmware.latest}
         />
         {release.notes !== '' && <ReleaseNotes notes={release.notes} />}
       </Card>

@@ -11,16 +11,16 @@ import type { RunningFirmwareJob } from '../../types/firmware';
 import { Screen, showToast, Text } from '../ui';
 
 export function UpdateProgress({ job }: { job: RunningFirmwareJob }): ReactElement {
-  const { firmware: text } = useTranslations();
-  const phase = text.phases[job.isReconnecting ? 'reconnecting' : job.state];
+  const { firmware } = useTranslations();
+  const phase = firmware.phases[job.isReconnecting ? 'reconnecting' : job.state];
 
   useAnnouncement(phase.title);
   useNavigationBlock(
-    useCallback(() => showToast({ tone: 'info', message: text.stayOnScreen }), [text]),
+    useCallback(() => showToast({ tone: 'info', message: firmware.stayOnScreen }), [firmware]),
   );
 
   return (
-    <Screen title={text.updatingTo(job.targetVersion)} hasBackButton={false}>
+    <Screen title={firmware.updatingTo(job.targetVersion)} hasBackButton={false}>
       <View style={styles.status}>
         <ProgressRing job={job} />
         <View style={styles.texts}>

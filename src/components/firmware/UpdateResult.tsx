@@ -4,27 +4,28 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFirmwareState } from '../../hooks/useFirmware';
 import { useTranslations } from '../../hooks/useTranslations';
 import type { FirmwareJob } from '../../types/firmware';
-import { Button, EmptyState, navigateBack, Screen } from '../ui';
+import { navigateBack } from '../../utils/navigateBack';
+import { Button, EmptyState, Screen } from '../ui';
 
 export function UpdateResult({ job }: { job: FirmwareJob }): ReactElement {
-  const { firmware: text, common } = useTranslations();
+  const { firmware, common } = useTranslations();
   const retryUpdate = useFirmwareState((state) => state.retryUpdate);
   const result: ComponentProps<typeof EmptyState> = job.error
-    ? { icon: 'alert', tone: 'danger', ...text.errors[job.error] }
+    ? { icon: 'alert', tone: 'danger', ...firmware.errors[job.error] }
     : {
         icon: 'checkmark',
         tone: 'success',
-        title: text.done.title,
-        message: text.done.message(job.targetVersion),
+        title: firmware.done.title,
+        message: firmware.done.message(job.targetVersion),
       };
   useAnnouncement(result.title);
 
   return (
     <Screen
-      title={text.title}
+      title={firmware.title}
       footer={
         job.error ? (
-          <Button label={text.tryAgain} onPress={retryUpdate} />
+          <Button label={firmware.tryAgain} onPress={retryUpdate} />
         ) : (
           <Button label={common.done} onPress={navigateBack} />
         )

@@ -20,13 +20,13 @@ function getStepStatus(step: UpdateStep, activeStep: UpdateStep): StepStatus {
 }
 
 export function UpdateSteps({ job }: { job: RunningFirmwareJob }): ReactElement {
-  const { firmware: text } = useTranslations();
+  const { firmware } = useTranslations();
   const { formatByteSize } = useFormatter();
   const totalSize = toText(formatByteSize(job.sizeBytes));
   const completedSize = formatByteSize(job.progress * job.sizeBytes, job.sizeBytes).value;
   const sizesByStatus = {
     completed: totalSize,
-    active: text.partOfTotal(completedSize, totalSize),
+    active: firmware.partOfTotal(completedSize, totalSize),
     pending: undefined,
   };
 
@@ -38,9 +38,9 @@ export function UpdateSteps({ job }: { job: RunningFirmwareJob }): ReactElement 
           <ListRow
             key={step}
             leading={<Icon size={22} {...STATUS_ICONS[status]} />}
-            title={text.steps[step]}
+            title={firmware.steps[step]}
             value={step === 'verifying' ? undefined : sizesByStatus[status]}
-            accessibilityLabel={`${text.steps[step]}, ${text.stepStatuses[status]}`}
+            accessibilityLabel={`${firmware.steps[step]}, ${firmware.stepStatuses[status]}`}
           />
         );
       })}

@@ -39,14 +39,14 @@ export function VersionRow({
   latestLabel,
   isUpgrade = false,
 }: VersionRowProps): ReactElement {
-  const { firmware: text } = useTranslations();
+  const { firmware } = useTranslations();
 
   return (
     <View style={[styles.row, { columnGap: isUpgrade ? spacing.xl : 2 * spacing.xxl }]}>
-      <Version label={text.installed} version={installedVersion} isEmphasized={!isUpgrade} />
+      <Version label={firmware.installed} version={installedVersion} isEmphasized={!isUpgrade} />
       {isUpgrade && <Icon name="arrow-forward" color="foregroundSecondary" />}
       <Version
-        label={latestLabel ?? text.latest}
+        label={latestLabel ?? firmware.latest}
         version={latestVersion}
         isEmphasized={isUpgrade}
       />

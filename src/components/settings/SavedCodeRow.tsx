@@ -52,8 +52,9 @@ export function SavedCodeRow(): ReactElement {
 
       const result = await ownerAuthenticator.authenticateOwner(savedCode.prompt, common.cancel);
       if (result === 'authenticated') setCredentials(savedCredentials);
-      if (result === 'unavailable')
+      if (result === 'unavailable') {
         showToast({ tone: 'warning', message: savedCode.needsScreenLock });
+      }
     } catch {
       showToast({ tone: 'danger', message: savedCode.readFailed });
     }

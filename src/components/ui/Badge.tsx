@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -11,22 +11,15 @@ interface BadgeProps {
   tone?: Tone;
   hasDot?: boolean;
   icon?: IconName;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({
-  label,
-  tone = 'info',
-  hasDot = false,
-  icon,
-  style,
-}: BadgeProps): ReactElement {
+export function Badge({ label, tone = 'info', hasDot = false, icon }: BadgeProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, tint } = toneTokens[tone];
 
   // The outer row keeps the badge at its content width in a parent that stretches its children.
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <View style={[styles.badge, { backgroundColor: colors[tint] }]}>
         {hasDot && <View style={[styles.dot, { backgroundColor: colors[foreground] }]} />}
         {icon && <Icon name={icon} size={13} color={foreground} />}

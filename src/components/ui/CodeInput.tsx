@@ -69,9 +69,7 @@ export function CodeInput({
   const errorMessage = isPasteTooLong ? common.tooManyDigits(CELL_COUNT) : error;
 
   useEffect(() => {
-    if (autoFocus && !disabled) {
-      inputRef.current?.focus();
-    }
+    if (autoFocus && !disabled) inputRef.current?.focus();
   }, [autoFocus, disabled, inputRef]);
 
   useEffect(() => {
@@ -85,9 +83,7 @@ export function CodeInput({
     const digits = extractDigits(text, value);
     const isPaste = digits.length > value.length + 1;
     setIsPasteTooLong(isPaste && digits.length > CELL_COUNT);
-    if (digits.length <= CELL_COUNT && digits !== value) {
-      onChange(digits);
-    }
+    if (digits.length <= CELL_COUNT && digits !== value) onChange(digits);
   }
 
   const activeIndex = isFocused && !disabled ? Math.min(value.length, CELL_COUNT - 1) : null;

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
@@ -16,8 +16,6 @@ interface EmptyStateProps {
   message?: string;
   tone?: Tone;
   isPulsing?: boolean;
-  /** Shown below `message`. The next step belongs in the screen's footer. */
-  children?: ReactNode;
 }
 
 export function EmptyState({
@@ -26,7 +24,6 @@ export function EmptyState({
   message,
   tone = 'info',
   isPulsing = false,
-  children,
 }: EmptyStateProps): ReactElement {
   const { height } = useWindowDimensions();
   const ringsSize = Math.min(MAX_RINGS_SIZE, height * RINGS_TO_WINDOW_HEIGHT_RATIO);
@@ -46,7 +43,6 @@ export function EmptyState({
             {message}
           </Text>
         )}
-        {children}
       </View>
     </View>
   );

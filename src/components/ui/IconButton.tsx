@@ -10,29 +10,22 @@ interface IconButtonProps {
   /** The accessibility label. */
   label: string;
   onPress: () => void;
-  disabled?: boolean;
 }
 
-export function IconButton({
-  icon,
-  label,
-  onPress,
-  disabled = false,
-}: IconButtonProps): ReactElement {
+export function IconButton({ icon, label, onPress }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
 
   return (
     <Pressable
       role="button"
       aria-label={label}
-      disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.button,
         { backgroundColor: pressed ? colors.outline : colors.surface, borderColor: colors.outline },
       ]}
     >
-      <Icon name={icon} size={22} color={disabled ? 'foregroundMuted' : 'foreground'} />
+      <Icon name={icon} size={22} />
     </Pressable>
   );
 }

@@ -67,9 +67,7 @@ export function PulseRings({
   const progress = useSharedValue(0);
 
   useEffect(() => {
-    if (!isPulsing || isMotionReduced) {
-      return;
-    }
+    if (!isPulsing || isMotionReduced) return;
     progress.set(
       withRepeat(withTiming(1, { duration: PULSE_DURATION_MS, easing: Easing.linear }), -1),
     );

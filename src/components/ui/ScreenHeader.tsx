@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useTranslations } from '../../hooks/useTranslations';
 import { LARGE_FONT_SCALE, sizes, spacing } from '../../theme';
+import { navigateBack } from '../../utils/navigateBack';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -15,15 +15,6 @@ export interface ScreenHeaderProps {
   hasBackButton?: boolean;
   /** Usually an `IconButton`. */
   headerAction?: ReactNode;
-}
-
-/** Returns to the previous screen, or to the start route when a deep link left no history. */
-export function navigateBack(): void {
-  if (router.canGoBack()) {
-    router.back();
-  } else {
-    router.replace('/');
-  }
 }
 
 export function ScreenHeader({

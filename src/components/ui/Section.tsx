@@ -6,8 +6,7 @@ import { spacing } from '../../theme';
 
 interface SectionProps {
   title: string;
-  /** Omitted when the section is a header in a virtualised list. */
-  children?: ReactNode;
+  children: ReactNode;
 }
 
 export function Section({ title, children }: SectionProps): ReactElement {

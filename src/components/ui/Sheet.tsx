@@ -72,9 +72,7 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>): Re
   }, []);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return;
-    }
+    if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;
@@ -83,9 +81,7 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>): Re
   }, [onClose]);
 
   function handleDismiss(): void {
-    if (!isClosingRef.current) {
-      onClose();
-    }
+    if (!isClosingRef.current) onClose();
   }
 
   return (

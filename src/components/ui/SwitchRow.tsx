@@ -42,9 +42,7 @@ export function SwitchRow({
   }));
 
   function toggleValue(): void {
-    if (!isPending) {
-      onChange(!value);
-    }
+    if (!isPending) onChange(!value);
   }
 
   return (

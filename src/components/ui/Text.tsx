@@ -15,7 +15,7 @@ const DEFAULT_MAX_FONT_SCALE = 2;
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorToken;
-  align?: 'left' | 'center' | 'right';
+  align?: 'left' | 'center';
   /** Gives all digits the same width, so that a live value does not shift. */
   isTabular?: boolean;
 }

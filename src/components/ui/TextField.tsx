@@ -1,5 +1,5 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { type ReactElement, useContext, useEffect, useRef, useState } from 'react';
+import { type ReactElement, use, useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { FieldError } from './FieldError';
@@ -28,7 +28,7 @@ export function TextField({
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const enclosingSheet = useBottomSheetInternal(true);
-  const isSheetOpening = useContext(SheetOpeningContext);
+  const isSheetOpening = use(SheetOpeningContext);
   const inputRef = useRef<TextInput>(null);
   const validBorderColor = isFocused ? colors.primary : colors.outline;
 

@@ -14,7 +14,6 @@ export { MeasurementText } from './MeasurementText';
 export { PulseRings } from './PulseRings';
 export { ScooterIllustration } from './ScooterIllustration';
 export { Screen } from './Screen';
-export { navigateBack } from './ScreenHeader';
 export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';

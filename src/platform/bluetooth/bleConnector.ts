@@ -5,8 +5,8 @@ import { getBleManager } from './bleManager';
 import { assertBluetoothReady, toLinkError } from './linkErrors';
 import type { BluetoothAdapter } from '../../services/scooter/bluetoothAdapter';
 import type { ConnectOptions, ScooterLink } from '../../services/scooter/scooterLink';
+import { rejectOnAbort } from '../../utils/rejectOnAbort';
 import { createTaskQueue } from '../../utils/taskQueue';
-import { rejectOnAbort } from '../rejectOnAbort';
 
 const REQUESTED_MTU = 247;
 

@@ -81,13 +81,13 @@ export function createReleaseRepository({
         return 'storageFailed';
       } finally {
         // If the deletion fails, the next download overwrites the file.
-        await files.deleteFile(temporaryName).catch(() => undefined);
+        await files.deleteFile(temporaryName).catch(() => {});
       }
     },
 
     async updateRelease(release) {
       // If the write fails, the next check repeats it.
-      await records.writeRecord(release.modelCode, release).catch(() => undefined);
+      await records.writeRecord(release.modelCode, release).catch(() => {});
     },
   };
 }

@@ -65,7 +65,7 @@ async function sendImage(
 
   const { offset, windowBytes } = reply;
   // A refused priority only makes the transfer slower.
-  await connection.setPriority('high').catch(() => undefined);
+  await connection.setPriority('high').catch(() => {});
   const onProgress = trackProgress(offset, sizeBytes, updateJob);
   const result = await transferImage(connection, image, { offset, windowBytes, onProgress });
   if (result !== 'completed') {
@@ -73,7 +73,7 @@ async function sendImage(
     connection.close();
     return 'transferFailed';
   }
-  await connection.setPriority('balanced').catch(() => undefined);
+  await connection.setPriority('balanced').catch(() => {});
   return null;
 }
 

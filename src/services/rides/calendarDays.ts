@@ -19,7 +19,7 @@ export function getStartOfDay(timestamp: Timestamp, dayOffset = 0): Timestamp {
 }
 
 /** The start of the 7 days that end with the day of `now`. */
-export function getStartOfWeek(now: Timestamp): Timestamp {
+export function getStartOfLastSevenDays(now: Timestamp): Timestamp {
   return getStartOfDay(now, 1 - WEEK_DAY_COUNT);
 }
 
@@ -30,7 +30,9 @@ export function groupRidesByDay(rides: RideSummary[]): [Timestamp, RideSummary[]
 
 export function calculateWeekTotals(rides: RideSummary[], now: Timestamp): WeekTotals {
   const ridesByDay = new Map(groupRidesByDay(rides));
-  const dayStarts = range(WEEK_DAY_COUNT).map((index) => getStartOfDay(getStartOfWeek(now), index));
+  const dayStarts = range(WEEK_DAY_COUNT).map((index) =>
+    getStartOfDay(getStartOfLastSevenDays(now), index),
+  );
   const days = dayStarts.map((dayStart) => ({
     dayStart,
     distanceM: sum(ridesByDay.get(dayStart) ?? [], (ride) => ride.distanceM),

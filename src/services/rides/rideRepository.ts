@@ -1,4 +1,4 @@
-import { calculateWeekTotals, getStartOfWeek, type WeekTotals } from './calendarDays';
+import { calculateWeekTotals, getStartOfLastSevenDays, type WeekTotals } from './calendarDays';
 import type { Checkpoint } from './checkpoint';
 import type { Ride, RideSample, RideSummary } from './ride';
 import { migrateDatabase, RIDE_MIGRATIONS } from './rideMigrations';
@@ -79,7 +79,7 @@ export function createRideRepository(file: SqlDatabaseFile): RideRepository {
     async getWeekTotals(scooterId, now) {
       const rows = await queryRows<SummaryRow>(
         `SELECT ${SUMMARY_COLUMNS} FROM rides WHERE scooter_id = ? AND started_at >= ?`,
-        [scooterId, getStartOfWeek(now)],
+        [scooterId, getStartOfLastSevenDays(now)],
       );
       return calculateWeekTotals(rows.map(decodeSummary), now);
     },

@@ -86,7 +86,7 @@ export class RideTracker {
     const { checkpoint, finishedRides } = advanceCheckpoint(this.state, frame, {
       isRecordingEnabled: this.options.isRecordingEnabled(),
     });
-    const hasComeToRest = frame.speedKmh === 0 && (this.lastFrame?.speedKmh ?? 0) > 0;
+    const hasStoppedMoving = frame.speedKmh === 0 && (this.lastFrame?.speedKmh ?? 0) > 0;
 
     this.state = checkpoint;
     this.lastFrame = frame;
@@ -94,7 +94,7 @@ export class RideTracker {
     this.options.onRangeChange(getRangeKm(checkpoint.range));
 
     const isCheckpointDue = Math.abs(frame.ts - this.lastSaveAt) >= CHECKPOINT_INTERVAL_MS;
-    if (isCheckpointDue || hasComeToRest || finishedRides.length > 0) this.saveCheckpoint();
+    if (isCheckpointDue || hasStoppedMoving || finishedRides.length > 0) this.saveCheckpoint();
   }
 
   private getRidesToSave(): Ride[] {

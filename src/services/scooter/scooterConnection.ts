@@ -1,6 +1,7 @@
 import { decodeReply, encodeCommand, type Command, type Reply } from './commands';
 import type { LinkConnection, NotifyCharacteristic, ScooterLink } from './scooterLink';
 import type { Unsubscribe } from '../../types/subscription';
+import { createTaskQueue } from '../../utils/taskQueue';
 
 export const REPLY_TIMEOUT_MS = 3_000;
 
@@ -15,7 +16,7 @@ type BytesListener = (bytes: Uint8Array) => void;
 
 /** One connection to one scooter. Its queue ends with it, so no command is ever replayed. */
 export class ScooterConnection {
-  private queueTail: Promise<unknown> = Promise.resolve();
+  private readonly runInSequence = createTaskQueue();
   private queuedTaskCount = 0;
   private replyListener: BytesListener | null = null;
 
@@ -59,11 +60,9 @@ export class ScooterConnection {
    */
   enqueueTask<T>(task: (sendCommand: SendCommand) => Promise<T>): Promise<T> {
     this.queuedTaskCount += 1;
-    const result = this.queueTail
-      .then(() => task((command) => this.exchangeCommand(command)))
-      .finally(() => (this.queuedTaskCount -= 1));
-    this.queueTail = Promise.allSettled([result]);
-    return result;
+    return this.runInSequence(() =>
+      task((command) => this.exchangeCommand(command)).finally(() => (this.queuedTaskCount -= 1)),
+    );
   }
 
   subscribeToTelemetry(listener: BytesListener): Unsubscribe {

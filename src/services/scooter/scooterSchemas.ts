@@ -6,9 +6,9 @@ export const SPEED_LIMIT_STEP_KMH = 5;
 export const RESPONSE_LEVELS = [1, 2, 3, 4, 5] as const;
 
 /** Bounds the number of ticks on the gauge and the slider. */
-const MAX_PLAUSIBLE_SPEED_KMH = 200;
+const MAX_SPEED_LIMIT_KMH = 200;
 
-const speedSchema = Joi.number().integer().min(0).max(MAX_PLAUSIBLE_SPEED_KMH);
+const speedSchema = Joi.number().integer().min(0).max(MAX_SPEED_LIMIT_KMH);
 const speedBoundSchema = speedSchema.multiple(SPEED_LIMIT_STEP_KMH);
 
 // These fields are validated in the scooter's replies and again in stored records.

@@ -171,7 +171,8 @@ export class ScooterSession {
 
     const state = this.store.getState();
     const isBusy = connection.hasPendingCommands || state.isLockPending || state.isUpdatingFirmware;
-    if (getFreshTelemetry(state)?.locked && !isBusy)
+    if (getFreshTelemetry(state)?.locked && !isBusy) {
       this.connectionManager.disconnect('background');
+    }
   }
 }
