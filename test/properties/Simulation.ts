@@ -14,6 +14,8 @@ interface SentCommand {
   sentAt: number;
   /** The latest frame that the same connection delivered before the command. */
   latestFrame: ReceivedFrame | undefined;
+  /** The same connection had delivered no reply to its previous command. */
+  wasReplyPending: boolean;
 }
 
 interface RiderRequest {
@@ -28,6 +30,7 @@ interface RiderRequest {
 function recordSentCommands({ scooterLink }: FakeServices): SentCommand[] {
   const { subscribe, write } = scooterLink;
   const latestFrames = new Map<LinkConnection, ReceivedFrame>();
+  const connectionsAwaitingReply = new Set<LinkConnection>();
   const sentCommands: SentCommand[] = [];
 
   scooterLink.subscribe = (connection, characteristic, listener) =>
@@ -36,6 +39,7 @@ function recordSentCommands({ scooterLink }: FakeServices): SentCommand[] {
         const speedKmh = Buffer.from(bytes).readUInt16LE(1) / 10;
         latestFrames.set(connection, { speedKmh, receivedAt: Date.now() });
       }
+      if (characteristic === 'reply') connectionsAwaitingReply.delete(connection);
       listener(bytes);
     });
   scooterLink.write = async (connection, characteristic, bytes) => {
@@ -45,7 +49,9 @@ function recordSentCommands({ scooterLink }: FakeServices): SentCommand[] {
         command: JSON.parse(Buffer.from(bytes).toString()),
         sentAt: Date.now(),
         latestFrame: latestFrames.get(connection),
+        wasReplyPending: connectionsAwaitingReply.has(connection),
       });
+      connectionsAwaitingReply.add(connection);
     }
     await write(connection, characteristic, bytes);
   };

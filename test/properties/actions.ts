@@ -31,6 +31,21 @@ function getTypedCode({ selectedScooter: { state } }: Simulation, isWrong: boole
   return isWrong ? `${state.serial}99` : state.code;
 }
 
+function setSpeedLimit(simulation: Simulation, limitKmh: number) {
+  const result = simulation.session?.controls.changeSetting('maxSpeedKmh', limitKmh);
+  simulation.recordRequest('maxSpeed', limitKmh, result);
+}
+
+function acknowledgeSafetyNotes(simulation: Simulation) {
+  simulation.session?.controls.acknowledgeSafetyNotes();
+  simulation.recordRequest('acknowledge', null, undefined);
+}
+
+function setZeroStart(simulation: Simulation, isOn: boolean) {
+  const result = simulation.session?.controls.changeSetting('zeroStart', isOn);
+  simulation.recordRequest('zeroStart', isOn, result);
+}
+
 const RIDER_ACTIONS = [
   defineAction('lock', 5, fc.boolean(), (simulation, isConfirmed) =>
     simulation.recordRequest(
@@ -42,13 +57,7 @@ const RIDER_ACTIONS = [
   defineAction('unlock', 2, nullArbitrary, (simulation) =>
     simulation.recordRequest('lock', false, simulation.session?.controls.unlockScooter()),
   ),
-  defineAction('setSpeedLimit', 5, fc.constantFrom(10, 15, 25, 30, 35), (simulation, limitKmh) =>
-    simulation.recordRequest(
-      'maxSpeed',
-      limitKmh,
-      simulation.session?.controls.changeSetting('maxSpeedKmh', limitKmh),
-    ),
-  ),
+  defineAction('setSpeedLimit', 5, fc.constantFrom(10, 15, 25, 30, 35), setSpeedLimit),
   defineAction(
     'tune',
     3,
@@ -60,16 +69,9 @@ const RIDER_ACTIONS = [
         simulation.session?.controls.changeSetting(name, level),
       ),
   ),
-  defineAction('acknowledge', 3, nullArbitrary, (simulation) => {
-    simulation.session?.controls.acknowledgeSafetyNotes();
-    simulation.recordRequest('acknowledge', null, undefined);
-  }),
+  defineAction('acknowledge', 3, nullArbitrary, acknowledgeSafetyNotes),
   defineAction('setZeroStart', 5, biasedBooleanArbitrary, (simulation, isOff) =>
-    simulation.recordRequest(
-      'zeroStart',
-      !isOff,
-      simulation.session?.controls.changeSetting('zeroStart', !isOff),
-    ),
+    setZeroStart(simulation, !isOff),
   ),
   defineAction(
     'changeCode',
@@ -176,4 +178,29 @@ const ENVIRONMENT_ACTIONS = [
   defineAction('restartApp', 3, nullArbitrary, ({ harness }) => harness.restartApp()),
 ];
 
-export const actionArbitrary = fc.oneof(...RIDER_ACTIONS, ...ENVIRONMENT_ACTIONS);
+/** Sequences that independent random actions would almost never form. */
+const COMPOUND_ACTIONS = [
+  defineAction('queueBehindDelayedReply', 2, fc.constantFrom(2999, 3001), (simulation, delayMs) => {
+    for (const limitKmh of [15, 35]) {
+      simulation.selectedScooter.faults.delayNextReply(delayMs, 'maxSpeed');
+      setSpeedLimit(simulation, limitKmh);
+    }
+  }),
+  defineAction(
+    'setZeroStartAfterAcknowledgement',
+    2,
+    fc.constantFrom(0, 60_001),
+    (simulation, ageMs) => {
+      acknowledgeSafetyNotes(simulation);
+      jest.setSystemTime(Date.now() + ageMs);
+      simulation.selectedScooter.sendFrame();
+      setZeroStart(simulation, true);
+    },
+  ),
+];
+
+export const actionArbitrary = fc.oneof(
+  ...RIDER_ACTIONS,
+  ...ENVIRONMENT_ACTIONS,
+  ...COMPOUND_ACTIONS,
+);

@@ -12,6 +12,13 @@ test('matches no reply to the wrong command', () =>
     }
   }));
 
+test('sends no command on a connection with a pending reply', () =>
+  assertForAllScenarios(async (simulation, runSteps) => {
+    await runSteps();
+
+    expect(simulation.sentCommands.filter(({ wasReplyPending }) => wasReplyPending)).toEqual([]);
+  }));
+
 test('sends no code to another scooter', () =>
   assertForAllScenarios(async (simulation, runSteps) => {
     await runSteps();
@@ -21,7 +28,7 @@ test('sends no code to another scooter', () =>
     expect(JSON.stringify(secondScooter.receivedCommands)).not.toContain(firstScooter.state.serial);
   }));
 
-test('sends a rider command at most once, and only to the scooter that it was meant for', () =>
+test('sends a scooter no more commands than the rider requested for it', () =>
   assertForAllScenarios(async (simulation, runSteps) => {
     await runSteps();
 

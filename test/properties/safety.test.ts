@@ -2,15 +2,29 @@ import { assertForAllScenarios } from './scenario';
 
 const SETTING_OPS = ['maxSpeed', 'tune', 'indicatorSound', 'zeroStart'];
 
-test('sends no lock above 3 km/h, no setting above 0 km/h, and neither on stale telemetry', () =>
+const isLockCommand = ({ command }) => command.op === 'lock' && command.on;
+const isSettingCommand = ({ command }) => SETTING_OPS.includes(command.op);
+
+test.each([
+  ['lock', 3, isLockCommand],
+  ['setting', 0, isSettingCommand],
+])('sends no %s above %d km/h', (_description, maxSpeedKmh, matchesCommand) =>
   assertForAllScenarios(async (simulation, runSteps) => {
     await runSteps();
 
-    for (const { command, sentAt, latestFrame } of simulation.sentCommands) {
-      const isSetting = SETTING_OPS.includes(String(command.op));
-      if (!isSetting && !(command.op === 'lock' && command.on)) continue;
-      expect(latestFrame?.speedKmh).toBeLessThanOrEqual(isSetting ? 0 : 3);
-      expect(latestFrame?.receivedAt).toBeGreaterThanOrEqual(sentAt - 5000);
+    for (const { latestFrame } of simulation.sentCommands.filter(matchesCommand)) {
+      expect(latestFrame?.speedKmh).toBeLessThanOrEqual(maxSpeedKmh);
+    }
+  }),
+);
+
+test('sends no lock or setting on telemetry older than 5 s', () =>
+  assertForAllScenarios(async (simulation, runSteps) => {
+    await runSteps();
+
+    for (const sentCommand of simulation.sentCommands) {
+      if (!isLockCommand(sentCommand) && !isSettingCommand(sentCommand)) continue;
+      expect(sentCommand.latestFrame?.receivedAt).toBeGreaterThanOrEqual(sentCommand.sentAt - 5000);
     }
   }));
 
