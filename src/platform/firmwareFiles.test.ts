@@ -47,11 +47,14 @@ test('moves a file over an existing one', async () => {
   expect(await files.readFile('image.part')).toBeNull();
 });
 
-test('deletes a file, and accepts a second deletion', async () => {
+test('deletes a file', async () => {
   await downloadFile('image.part');
 
   await files.deleteFile('image.part');
-  await files.deleteFile('image.part');
 
   expect(await files.readFile('image.part')).toBeNull();
+});
+
+test('ignores the deletion of a missing file', async () => {
+  await expect(files.deleteFile('missing.bin')).resolves.toBeUndefined();
 });

@@ -12,7 +12,7 @@ test('shows the app version', () => {
   expect(screen.getByText('Version 3.1.4')).toBeOnTheScreen();
 });
 
-test('leads to the lists of what is stored and what is sent', async () => {
+test('navigates to the lists of stored and sent data', async () => {
   await pressButton(/^Privacy/);
 
   expect(screen.getByRole('heading', { name: 'Stored on this phone' }).parent).toHaveTextContent(
@@ -23,7 +23,7 @@ test('leads to the lists of what is stored and what is sent', async () => {
   );
 });
 
-test('leads to the licence text of a package', async () => {
+test('navigates to the licence text of a package', async () => {
   const [{ name, textIndex }] = licenseData.packages;
   await pressButton(/^Third-party licences/);
 

@@ -44,12 +44,19 @@ test('shows no error for a field that is still being typed', async () => {
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 
-test('shows the remaining attempts and keeps the new code after a wrong current code', async () => {
+test('shows the remaining attempts after a wrong current code', async () => {
   await renderChangeCode();
 
   await submitCodeChange('111111', NEW_CODE);
 
   expect(getField('Current code')).toHaveTextContent(/Wrong code\. 4 attempts left\./);
+});
+
+test('keeps the new code after a wrong current code', async () => {
+  await renderChangeCode();
+
+  await submitCodeChange('111111', NEW_CODE);
+
   expect(screen.getByLabelText('New code')).toHaveDisplayValue(NEW_CODE);
 });
 
@@ -57,7 +64,7 @@ test('pauses entry after five wrong current codes', async () => {
   await renderChangeCode();
   await submitCodeChange('111111', NEW_CODE);
 
-  for (let attempt = 2; attempt <= 5; attempt++) {
+  for (let attempt = 2; attempt <= 5; attempt += 1) {
     await enterAccessCode('Current code', '111111');
     await pressButton('Save new code');
   }
@@ -66,7 +73,7 @@ test('pauses entry after five wrong current codes', async () => {
   expect(screen.getByLabelText('Current code')).toBeDisabled();
 });
 
-test('opens from the factory-code banner, which disappears after the change', async () => {
+test('removes the factory-code banner after the change', async () => {
   await renderConnectedApp({ code: '888888' });
   await pressButton(/Change your code/);
 
@@ -89,7 +96,7 @@ test.each([
   expect(screen.getByText(message)).toBeOnTheScreen();
 });
 
-test('says that the change is unconfirmed until the scooter reconnects', async () => {
+test('shows that the change is unconfirmed until the scooter reconnects', async () => {
   const { scooter } = await renderChangeCode();
   scooter.faults.loseNextReply('setCode');
   scooter.faults.isRefusingConnections = true;

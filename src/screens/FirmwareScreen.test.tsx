@@ -7,9 +7,13 @@ import { restartApp } from '../../test/renderApp';
 import { advanceAppTime, pressButton } from '../../test/userActions';
 
 describe('update check', () => {
-  test('shows the check, then its failure after 10 s', async () => {
+  test('shows that the check is pending', async () => {
     await renderFirmware({}, ({ server }) => (server.delayMs = 60_000));
     expect(screen.getByText('Checking for updates…')).toBeOnTheScreen();
+  });
+
+  test('shows a failure after 10 s without a reply', async () => {
+    await renderFirmware({}, ({ server }) => (server.delayMs = 60_000));
 
     await advanceAppTime(10_000);
 
@@ -84,7 +88,7 @@ describe('preconditions', () => {
     expect(screen.getByLabelText(/^Phone battery.*, Not yet, 19/)).toBeOnTheScreen();
   });
 
-  test('Update names a low phone battery', async () => {
+  test('Update reports a low phone battery', async () => {
     await renderFirmware({}, ({ phoneBattery }) => phoneBattery.setBatteryPct(19));
 
     await pressButton('Update');
@@ -92,7 +96,7 @@ describe('preconditions', () => {
     expect(screen.getByText('Charge your phone first')).toBeOnTheScreen();
   });
 
-  test('Update names a moving scooter', async () => {
+  test('Update reports a moving scooter', async () => {
     await renderFirmware({ locked: false, speedKmh: 10 });
 
     await pressButton('Update');
@@ -100,7 +104,7 @@ describe('preconditions', () => {
     expect(screen.getByText('Stop the scooter first.')).toBeOnTheScreen();
   });
 
-  test('Update names a missing connection', async () => {
+  test('Update reports a missing connection', async () => {
     const { scooter } = await renderFirmware();
     await act(() => scooter.powerOff());
 
@@ -160,12 +164,22 @@ describe('update', () => {
     expect(screen.getByText('Attempt 2 of 4')).toBeOnTheScreen();
   });
 
-  test('advises a power cycle after the last retry, and installs on the next try', async () => {
+  async function renderFailedUpdate() {
     const { scooter } = await renderFirmware();
     scooter.faults.interceptFirmwarePacket = () => null;
     await pressButton('Update');
     await advanceAppTime(13_000);
+    return scooter;
+  }
+
+  test('advises a power cycle after the last retry', async () => {
+    await renderFailedUpdate();
+
     expect(screen.getByText(/Switch it off and on, then try again/)).toBeOnTheScreen();
+  });
+
+  test('installs on Try again after a failed update', async () => {
+    const scooter = await renderFailedUpdate();
 
     scooter.clearFaults();
     await pressButton('Try again');

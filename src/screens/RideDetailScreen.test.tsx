@@ -34,7 +34,7 @@ test('shows a speed chart and a battery chart', async () => {
   expect(screen.getByRole('img', { name: 'Battery, 90 % to 78 %' })).toBeVisible();
 });
 
-test('says how much of an interrupted ride was measured', async () => {
+test('shows how much of an interrupted ride was measured', async () => {
   await openRide({ ...RIDE, measurements: { ...RIDE.measurements, measuredDistanceM: 5100 } });
 
   expect(screen.getByText(/Energy and charts cover 5\.1\skm/)).toBeVisible();
@@ -56,7 +56,7 @@ test('returns to an updated list after the ride is deleted', async () => {
   expect(await screen.findByText('No rides yet')).toBeVisible();
 });
 
-test('keeps the ride and says so when the deletion fails', async () => {
+test('reports a failed deletion on the ride’s screen', async () => {
   const services = await openRide();
   services.rideDatabase.setFaults({ isDiskFull: true });
 

@@ -99,7 +99,7 @@ describe('RideTuningScreen', () => {
 });
 
 describe('Safety sheet', () => {
-  async function tickBoxAndCancel() {
+  async function acknowledgeAndCancel() {
     await pressControl('switch', ZERO_START);
     await pressControl('checkbox', ACKNOWLEDGEMENT);
     await pressButton('Cancel');
@@ -108,15 +108,15 @@ describe('Safety sheet', () => {
   test('writes nothing when dismissed', async () => {
     const scooter = await renderRideTuning();
 
-    await tickBoxAndCancel();
+    await acknowledgeAndCancel();
 
     expect(getReceivedCommands(scooter, 'zeroStart')).toEqual([]);
     expect(screen.getByRole('switch', { name: ZERO_START })).not.toBeChecked();
   });
 
-  test('starts with an empty check box every time', async () => {
+  test('resets the checkbox each time it opens', async () => {
     await renderRideTuning();
-    await tickBoxAndCancel();
+    await acknowledgeAndCancel();
 
     await pressControl('switch', ZERO_START);
 

@@ -50,7 +50,7 @@ test('adds a ride that is recorded while the list is open', async () => {
   expect(screen.getByRole('button', { name: /^0\.2\skm/ })).toBeVisible();
 });
 
-test('says that recording is off after the rider switches it off', async () => {
+test('shows that recording is off after the rider switches it off', async () => {
   await renderAppWithRides([], '/rides');
   await pressButton('Ride options');
 
@@ -70,7 +70,7 @@ test('deletes all rides after confirmation', async () => {
   expect(await screen.findByText('No rides yet')).toBeVisible();
 });
 
-test('says that rides cannot be saved while writes fail', async () => {
+test('shows that rides cannot be saved while writes fail', async () => {
   const { services } = await renderAppWithRides([], '/rides');
 
   services.rideDatabase.setFaults({ isDiskFull: true });

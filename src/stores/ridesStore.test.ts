@@ -173,7 +173,7 @@ describe('range', () => {
 
 describe('deletion', () => {
   test.each(['deleteRide', 'deleteAllRides'])(
-    '%s does not let the active ride return',
+    '%s excludes the active ride from later checkpoints',
     async (method) => {
       await rideDistance(300);
       const [ride] = await getRidesState().queries.listRides(scooter.id, 1);
@@ -195,7 +195,7 @@ describe('deletion', () => {
     expect(await createRideRepository(services.rideDatabase).getCheckpoint(scooter.id)).toBeNull();
   });
 
-  test('forgetting a scooter also drops rides that wait for the database', async () => {
+  test('forgetting a scooter also discards its unsaved rides', async () => {
     services.rideDatabase.setFaults({ isCorrupt: true });
     await harness.restartApp();
     await completeRide(300);

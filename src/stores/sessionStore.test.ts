@@ -42,7 +42,7 @@ describe('selecting another scooter', () => {
     expect(firstScooter.isConnected).toBe(false);
   });
 
-  test('carries nothing over from a login in progress', async () => {
+  test('inherits no state from a pending login', async () => {
     const { firstScooter, secondScooter, harness } = await createTwoScooterHarness();
     firstScooter.faults.replyDelayMs = 1000;
     await harness.restartApp();
@@ -65,7 +65,7 @@ describe('selecting another scooter', () => {
   });
 });
 
-test('leaves a scooter that the rider disconnected alone after a cancelled login', async () => {
+test('does not reconnect a manually disconnected scooter after a cancelled login', async () => {
   const { firstScooter, secondScooter, harness } = await createTwoScooterHarness();
   harness.session.disconnect();
   await harness.selectScooter(secondScooter);

@@ -11,7 +11,7 @@ beforeEach(async () => {
 
 const getVisibleWarning = () => selectVisibleWarning(harness.stores.warningStore.getState());
 
-async function holdValues(values, durationMs = 31_000) {
+async function streamTelemetry(values, durationMs = 31_000) {
   scooter.update(values);
   await advanceTime(durationMs);
 }
@@ -20,30 +20,30 @@ function dismissVisibleWarning() {
   harness.stores.warningStore.getState().dismissWarning(getVisibleWarning());
 }
 
-test('pulses once while the battery hovers around 20 %', async () => {
-  for (const batteryPct of [20, 22, 19, 21, 20]) await holdValues({ batteryPct });
+test('plays haptic feedback once while batteryPct oscillates around 20', async () => {
+  for (const batteryPct of [20, 22, 19, 21, 20]) await streamTelemetry({ batteryPct });
 
   expect(services.haptics.playedFeedback).toEqual(['warning']);
 });
 
-test('pulses once while the controller hovers around 70 °C', async () => {
-  for (const boardTempC of [70.5, 68, 71, 69.5, 72]) await holdValues({ boardTempC });
+test('plays haptic feedback once while boardTempC oscillates around 70', async () => {
+  for (const boardTempC of [70.5, 68, 71, 69.5, 72]) await streamTelemetry({ boardTempC });
 
   expect(services.haptics.playedFeedback).toEqual(['warning']);
 });
 
 test('warns again at 10 % after the 20 % warning was dismissed', async () => {
-  await holdValues({ batteryPct: 20 });
+  await streamTelemetry({ batteryPct: 20 });
   dismissVisibleWarning();
 
-  await holdValues({ batteryPct: 10 });
+  await streamTelemetry({ batteryPct: 10 });
 
   expect(getVisibleWarning()).toBe('batteryCritical');
   expect(services.haptics.playedFeedback).toHaveLength(2);
 });
 
 test('gives one warning for a battery that is already below 10 %', async () => {
-  await holdValues({ batteryPct: 8 });
+  await streamTelemetry({ batteryPct: 8 });
 
   dismissVisibleWarning();
 
@@ -51,14 +51,14 @@ test('gives one warning for a battery that is already below 10 %', async () => {
   expect(services.haptics.playedFeedback).toHaveLength(1);
 });
 
-test('shows a hot controller before a low battery', async () => {
-  await holdValues({ batteryPct: 8, boardTempC: 75 });
+test('prioritises controllerHot over batteryCritical', async () => {
+  await streamTelemetry({ batteryPct: 8, boardTempC: 75 });
 
   expect(getVisibleWarning()).toBe('controllerHot');
 });
 
 test('does not repeat a warning after a reconnect', async () => {
-  await holdValues({ batteryPct: 20 });
+  await streamTelemetry({ batteryPct: 20 });
 
   scooter.dropConnection();
   await advanceTime(60_000);
@@ -67,11 +67,11 @@ test('does not repeat a warning after a reconnect', async () => {
 });
 
 test('repeats a dismissed warning after a charge', async () => {
-  await holdValues({ batteryPct: 20 });
+  await streamTelemetry({ batteryPct: 20 });
   dismissVisibleWarning();
 
-  await holdValues({ batteryPct: 80 });
-  await holdValues({ batteryPct: 20 });
+  await streamTelemetry({ batteryPct: 80 });
+  await streamTelemetry({ batteryPct: 20 });
 
   expect(getVisibleWarning()).toBe('batteryLow');
 });
@@ -79,14 +79,14 @@ test('repeats a dismissed warning after a charge', async () => {
 test('does not warn in the background', async () => {
   services.appLifecycle.setForeground(false);
 
-  await holdValues({ batteryPct: 20 });
+  await streamTelemetry({ batteryPct: 20 });
 
   expect(services.haptics.playedFeedback).toEqual([]);
 });
 
 test('warns in the foreground about a battery that fell in the background', async () => {
   services.appLifecycle.setForeground(false);
-  await holdValues({ batteryPct: 20 });
+  await streamTelemetry({ batteryPct: 20 });
 
   services.appLifecycle.setForeground(true);
   await advanceTime(16_000);
@@ -95,7 +95,7 @@ test('warns in the foreground about a battery that fell in the background', asyn
 });
 
 test('clears the warnings when the session closes', async () => {
-  await holdValues({ batteryPct: 20 });
+  await streamTelemetry({ batteryPct: 20 });
 
   harness.stores.sessionStore.getState().closeSession();
 

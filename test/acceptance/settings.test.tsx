@@ -45,7 +45,7 @@ describe('Premium items hidden', () => {
 });
 
 describe('Zero-start safety gate', () => {
-  test('shows the Safety sheet and writes nothing while the box is empty', async () => {
+  test('writes nothing while the Safety sheet’s checkbox is unchecked', async () => {
     const { scooter } = await renderConnectedApp({ modelCode: 'premiumA' }, '/ride-tuning');
 
     await pressControl('switch', /^Zero-start/);
@@ -55,7 +55,7 @@ describe('Zero-start safety gate', () => {
     expect(getReceivedCommands(scooter, 'zeroStart')).toEqual([]);
   });
 
-  test('writes the setting after the box is ticked', async () => {
+  test('writes the setting after the checkbox is checked', async () => {
     const { scooter } = await renderConnectedApp({ modelCode: 'premiumA' }, '/ride-tuning');
     await pressControl('switch', /^Zero-start/);
 

@@ -48,22 +48,22 @@ async function launchApp() {
 }
 
 /** Also waits for the native calls that the press causes. */
-async function pressAndWait(name) {
+async function pressButtonAndFlush(name) {
   await pressButton(name);
   await advanceAppTime(1000);
 }
 
 async function logInOnFreshInstall() {
   await launchApp();
-  await pressAndWait('Continue');
-  await pressAndWait(/Premium A/);
+  await pressButtonAndFlush('Continue');
+  await pressButtonAndFlush(/Premium A/);
   await submitAccessCode('888888');
   await advanceAppTime(1000);
 }
 
 async function openFirmwareScreen() {
-  await pressAndWait('Settings');
-  await pressAndWait(/^Firmware/);
+  await pressButtonAndFlush('Settings');
+  await pressButtonAndFlush(/^Firmware/);
 }
 
 test('shows no permission prompt before the rider continues', async () => {
@@ -76,7 +76,7 @@ test('shows no permission prompt before the rider continues', async () => {
 test('goes from the scan to a locked scooter', async () => {
   await logInOnFreshInstall();
 
-  await pressAndWait('Lock');
+  await pressButtonAndFlush('Lock');
 
   expect(screen.getByText('Locked')).toBeOnTheScreen();
   expect(scooter.state.locked).toBe(true);
@@ -106,7 +106,7 @@ test('installs a firmware update', async () => {
   await logInOnFreshInstall();
   await openFirmwareScreen();
 
-  await pressAndWait('Update');
+  await pressButtonAndFlush('Update');
   await advanceAppTime(5000);
 
   expect(screen.getByText('Your scooter now runs version 2.4.1.')).toBeOnTheScreen();

@@ -214,13 +214,20 @@ describe.each(LINK_IMPLEMENTATIONS)('ScooterLink contract: $name', ({ createFixt
       expect(frames.map((frame) => frame.length)).toEqual([20]);
     });
 
-    test('delivers nothing after an unsubscribe, and stays connected', async () => {
+    test('delivers nothing after an unsubscribe', async () => {
       const listener = jest.fn();
       link.subscribe(connection, 'reply', listener)();
 
       await writeCommand(connection, AUTH_COMMAND);
 
       expect(listener).not.toHaveBeenCalled();
+    });
+
+    test('stays connected after an unsubscribe', async () => {
+      link.subscribe(connection, 'reply', jest.fn())();
+
+      await flushNativeCalls();
+
       expect(scooter.isConnected).toBe(true);
     });
 

@@ -10,7 +10,7 @@ import { advanceAppTime } from '../../../test/userActions';
 import { AppProvider } from '../../contexts/AppContext';
 import { colorsByScheme } from '../../theme';
 
-test('says that the range of a new scooter is still being learned', async () => {
+test('shows that the range of a new scooter is still being learned', async () => {
   await renderConnectedApp();
 
   expect(screen.getByLabelText('Range, Still learning')).toBeVisible();

@@ -117,12 +117,19 @@ test('stalls 3 s after the last progress, although acknowledgements arrive', asy
   expect(onResult).toHaveBeenCalledWith('stalled');
 });
 
-test('completes on the last acknowledgement, and leaves no timer or subscription', async () => {
-  const { sendAck, onResult, ackEmitter } = await startTransfer({ offset: 1750 });
+test('completes on the last acknowledgement', async () => {
+  const { sendAck, onResult } = await startTransfer({ offset: 1750 });
 
   await sendAck(2100);
 
   expect(onResult).toHaveBeenCalledWith('completed');
+});
+
+test('leaves no timer or subscription after completion', async () => {
+  const { sendAck, ackEmitter } = await startTransfer({ offset: 1750 });
+
+  await sendAck(2100);
+
   expect(jest.getTimerCount()).toBe(0);
   expect(ackEmitter.listenerCount).toBe(0);
 });

@@ -44,7 +44,7 @@ describe('learning', () => {
     expect(replay.rangeKm).toBeNull();
   });
 
-  test('does not mistake a rising load for consumption', () => {
+  test('does not count rising voltage sag as consumption', () => {
     const replay = new TelemetryReplay();
 
     for (let index = 0; index < 12; index += 1) {

@@ -203,7 +203,7 @@ describe('samples', () => {
     expect(samples.at(-1).offsetMs).toBeGreaterThan(59 * MINUTE_MS);
   });
 
-  test('keeps the mark of a gap through downsampling', () => {
+  test('preserves followsGap through downsampling', () => {
     replay.rideDistance(500);
     replay.skipFrames(MINUTE_MS, 300);
     replay.rideDistance(6000);

@@ -111,6 +111,14 @@ describe('with remember off', () => {
 });
 
 describe('a code change', () => {
+  test.each(['888888', '246810', '12345'])('from 246810 to %s is not sent', async (newCode) => {
+    const { scooter, session } = await createConnectedHarness({ code: '246810' });
+
+    await session.changeCode({ currentCode: '246810', newCode, repeatedCode: newCode });
+
+    expect(getReceivedCommands(scooter, 'setCode')).toEqual([]);
+  });
+
   test('is not sent when the pending code cannot be stored', async () => {
     const { scooter, services, session } = await createConnectedHarness();
     services.secureStorage.setWriteFailure(true);

@@ -97,6 +97,16 @@ describe('a wrong current code in a code change', () => {
     expect(harness.state.authAttempts.failures).toBe(1);
   });
 
+  test('is not sent during a lockout', async () => {
+    const { scooter, session } = await createConnectedHarness();
+    for (let index = 0; index < 5; index += 1) await session.changeCode(CHANGE);
+
+    const result = await session.changeCode(CHANGE);
+
+    expect(result).toEqual({ ok: false, err: 'LOCKED_OUT' });
+    expect(getReceivedCommands(scooter, 'setCode')).toHaveLength(5);
+  });
+
   test('still counts after a login with the saved code', async () => {
     const { harness, session } = await createConnectedHarness();
     await session.changeCode(CHANGE);

@@ -9,7 +9,7 @@ async function createConnection() {
   return { scooter, connection: session.getConnection()! };
 }
 
-test('holds a command back until the previous one is answered', async () => {
+test('queues a command until the previous reply arrives', async () => {
   const { scooter, connection } = await createConnection();
   scooter.faults.delayNextReply(1000);
 

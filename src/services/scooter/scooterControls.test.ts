@@ -24,9 +24,10 @@ describe('lock', () => {
   ])('sends nothing at speedKmh %d with isConfirmed %s', async (speedKmh, isConfirmed, err) => {
     const { scooter, session } = await createConnectedHarness({ speedKmh });
 
-    const result = await session.controls.lockScooter({ isConfirmed });
+    const result = session.controls.lockScooter({ isConfirmed });
+    await advanceTime(500);
 
-    expect(result).toEqual({ ok: false, err });
+    expect(await result).toEqual({ ok: false, err });
     expect(getReceivedCommands(scooter, 'lock')).toEqual([]);
   });
 
