@@ -43,7 +43,7 @@ def get_server_messages(caplog):
         ("POST", "/crash", CRASH_REPORT),
     ],
 )
-def test_answers_503_during_outage(client, database_url, method, path, body):
+def test_returns_503_during_outage(client, database_url, method, path, body):
     with simulate_outage(database_url):
         response = client.request(method, path, json=body)
 
@@ -87,18 +87,18 @@ def test_reports_connection_loss_during_transaction_as_outage():
         run_with_database(terminate_own_connection)
 
 
-def test_answers_503_when_connection_is_refused(unreachable_database, create_client):
+def test_returns_503_when_connection_is_refused(unreachable_database, create_client):
     assert create_client().get("/health").status_code == 503
 
 
-def test_answers_503_when_connection_times_out(unreachable_database, create_client, monkeypatch):
+def test_returns_503_when_connection_times_out(unreachable_database, create_client, monkeypatch):
     monkeypatch.setattr("voltdeck_server.database.CONNECT_TIMEOUT_SECONDS", 0.05)
     unreachable_database.listen()
 
     assert create_client().get("/health").status_code == 503
 
 
-def test_answers_503_when_query_times_out(client, monkeypatch):
+def test_returns_503_when_query_times_out(client, monkeypatch):
     monkeypatch.setattr("voltdeck_server.database.TRANSACTION_TIMEOUT_SECONDS", 0.1)
 
     async def post_while_table_is_locked(database):
@@ -109,7 +109,7 @@ def test_answers_503_when_query_times_out(client, monkeypatch):
     assert run_with_database(post_while_table_is_locked).status_code == 503
 
 
-def test_answers_503_until_database_is_migrated(unmigrated_database_url, create_client):
+def test_returns_503_until_database_is_migrated(unmigrated_database_url, create_client):
     client = create_client()
     assert client.get("/health").status_code == 503
 

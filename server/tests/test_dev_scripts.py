@@ -35,7 +35,7 @@ def temporary_server(tmp_path_factory):
     """A `--temporary` server that found a database from an earlier run."""
     parent_directory = tmp_path_factory.mktemp("firmware")
     with create_temporary_database(f"voltdeck_tmp_{uuid4().hex}") as url:
-        execute_sql(url, "CREATE TABLE leftover ()")
+        execute_sql(url, "CREATE TABLE stale_table ()")
         with start_temporary_server(url, {"FIRMWARE_DIRECTORY": str(parent_directory)}) as client:
             yield SimpleNamespace(
                 client=client, database_url=url, firmware_directory=parent_directory / url.database
@@ -127,8 +127,8 @@ def test_temporary_server_seeds_no_release(temporary_server):
     assert response.json() == {"code": "NO_RELEASE"}
 
 
-def test_temporary_server_replaces_leftover_database(temporary_server):
-    query = "SELECT 1 FROM pg_tables WHERE tablename = 'leftover'"
+def test_temporary_server_replaces_stale_database(temporary_server):
+    query = "SELECT 1 FROM pg_tables WHERE tablename = 'stale_table'"
 
     assert execute_sql(temporary_server.database_url, query) == []
 

@@ -84,7 +84,7 @@ def test_migrate_waits_for_concurrent_migration(database_url, monkeypatch):
     assert_error_line(run_with_database(migrate_while_lock_is_held), "lock timeout")
 
 
-def test_migrate_refuses_schema_of_newer_server(unmigrated_database_url):
+def test_migrate_rejects_schema_of_newer_server(unmigrated_database_url):
     run_cli("migrate")
     execute_sql(unmigrated_database_url, "UPDATE alembic_version SET version_num = '9999'")
 

@@ -30,7 +30,7 @@ def server_port(database_url, tmp_path_factory):
         pytest.param(("Transfer-Encoding", "chunked"), b"8001\r\n" + b" " * 0x8001, id="chunked"),
     ],
 )
-def test_answers_413_before_oversized_body_is_complete(server_port, length_header, partial_body):
+def test_returns_413_before_oversized_body_is_complete(server_port, length_header, partial_body):
     with closing(HTTPConnection("127.0.0.1", server_port, timeout=30)) as connection:
         connection.putrequest("POST", "/crash")
         connection.putheader("Content-Type", "application/json")

@@ -94,7 +94,7 @@ class MonitoredDatabase(Database):
 
     def __init__(self, url: URL) -> None:
         super().__init__(url)
-        # The pool lets new requests overtake waiting ones, which then time out under load.
+        # The pool is not FIFO, so under load it starves waiting requests until they time out.
         # A semaphore admits them in order of arrival.
         self._connection_semaphore = asyncio.Semaphore(POOL_SIZE)
         self._outage_messages: set[str] = set()

@@ -16,7 +16,7 @@ EXPECTED_DATABASE_URL = "expected postgresql://USER:PASSWORD@HOST:PORT/DATABASE"
 
 def parse_database_url(value: str) -> URL:
     """Parse a PostgreSQL URL. Errors never quote `value`, which may contain a password."""
-    # make_url would take the rest of the password for the host or the database name.
+    # make_url would parse the rest of the password as the host or the database name.
     if value.count("@") > 1:
         raise ValueError("an @ in the user name or password must be written as %40")
     try:

@@ -83,6 +83,6 @@ def test_prune_applies_age_option(aged_crashes, age_days, expected_texts):
     assert list_error_texts() == expected_texts
 
 
-def test_prune_refuses_negative_age(aged_crashes):
+def test_prune_rejects_negative_age(aged_crashes):
     assert run_cli("crash", "prune", "--older-than-days", "-1").exit_code == 2
     assert len(list_error_texts()) == 3

@@ -23,7 +23,7 @@ def insert_crashes(database_url, row_count):
     )
 
 
-def test_answers_204_without_body(post_crash):
+def test_returns_204_without_body(post_crash):
     response = post_crash()
 
     assert (response.status_code, response.content) == (204, b"")

@@ -56,7 +56,7 @@ def test_normalizes_version(client, publish_release, version):
     "version",
     ["", "2.4", "2.4.1.0", "2.4.1-rc1", "2.04.1", "2,4,1", "2.4.1 0", "2.4.٣", "1000000000.0.0"],
 )
-def test_refuses_malformed_version(publish_release, version):
+def test_rejects_malformed_version(publish_release, version):
     assert_error_line(publish_release(version), f"Invalid version {version!r}")
 
 
@@ -70,13 +70,13 @@ def test_largest_release_fits_begin_update_command(client, publish_release):
     assert len(command.encode()) <= 182
 
 
-def test_refuses_duplicate_version(publish_release):
+def test_rejects_duplicate_version(publish_release):
     publish_release("2.4.1")
 
     assert_error_line(publish_release("v2.4.1"), "Release premiumA 2.4.1 already exists")
 
 
-def test_refuses_version_of_withdrawn_release(publish_release):
+def test_rejects_version_of_withdrawn_release(publish_release):
     publish_release()
     withdraw_release()
 
@@ -98,15 +98,15 @@ def test_normalizes_model(client, publish_release):
     assert fetch_release(client, "premiumAPlus")["version"] == "2.4.1"
 
 
-def test_refuses_standard_model(publish_release):
+def test_rejects_standard_model(publish_release):
     assert_error_line(publish_release(model="standard"), "does not support firmware updates")
 
 
-def test_refuses_unknown_model(publish_release):
+def test_rejects_unknown_model(publish_release):
     assert_error_line(publish_release(model="premiumC"), "Unknown model 'premiumC'")
 
 
-def test_refuses_empty_file(publish_release):
+def test_rejects_empty_file(publish_release):
     assert_error_line(publish_release(content=b""), "is empty")
 
 
@@ -114,14 +114,14 @@ def test_accepts_file_of_4_mib(publish_release):
     assert publish_release(content=bytes(MAX_IMAGE_BYTES)).exit_code == 0
 
 
-def test_refuses_file_above_4_mib(publish_release):
+def test_rejects_file_above_4_mib(publish_release):
     assert_error_line(publish_release(content=bytes(MAX_IMAGE_BYTES + 1)), "exceeds 4 MiB")
 
 
 @pytest.mark.parametrize(
     ("file_name", "expected_cause"), [("missing.bin", "No such file"), (".", "Is a directory")]
 )
-def test_refuses_unreadable_file(tmp_path, file_name, expected_cause):
+def test_rejects_unreadable_file(tmp_path, file_name, expected_cause):
     path = tmp_path / file_name
     options = ["--model=premiumA", "--version=2.4.1", "--notes=Notes"]
 
@@ -153,7 +153,7 @@ def test_normalizes_notes_saved_on_windows(client, publish_release):
         pytest.param("Gr\udcf6sse", "expected UTF-8", id="Latin-1 argument"),
     ],
 )
-def test_refuses_invalid_notes(publish_release, notes, expected_cause):
+def test_rejects_invalid_notes(publish_release, notes, expected_cause):
     assert_error_line(publish_release(notes=notes), expected_cause)
 
 

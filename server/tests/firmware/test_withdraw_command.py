@@ -27,7 +27,7 @@ def test_keeps_same_version_of_other_model(client, publish_release):
     assert client.get("/firmware/latest?model=premiumA").status_code == 200
 
 
-def test_refuses_unknown_release(publish_release):
+def test_rejects_unknown_release(publish_release):
     publish_release("2.4.1")
 
     assert_error_line(withdraw_release("2.4.2"), "Release premiumA 2.4.2 does not exist")
