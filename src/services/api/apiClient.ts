@@ -5,7 +5,7 @@ import { releaseSchema } from './releaseSchema';
 import type { components, paths } from './schema';
 import type { FirmwareRelease } from '../../types/firmware';
 import type { ModelCode } from '../../types/scooter';
-import { validateValue } from '../../utils/parseJson';
+import { validateValue } from '../../utils/validateValue';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
