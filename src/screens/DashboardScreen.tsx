@@ -1,5 +1,11 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { BatteryCard } from '../components/dashboard/BatteryCard';
@@ -17,8 +23,29 @@ import type { Scooter } from '../types/scooter';
 /** Below this window height, divided by the font scale, a banner on top could hide the battery. */
 const MIN_HEIGHT_FOR_TOP_BANNER = 640;
 
+interface DashboardLayoutProps {
+  scooter: Scooter;
+  width: number;
+  height: number;
+}
+
 export function DashboardScreen({ scooter }: { scooter: Scooter }): ReactElement {
-  const { width, height } = useSafeAreaFrame();
+  const [frame, setFrame] = useState(useSafeAreaFrame());
+
+  function updateFrame({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A screen that another one covers can report an empty layout.
+    if (layout.width > 0) setFrame(layout);
+  }
+
+  return (
+    <View onLayout={updateFrame} style={styles.screen}>
+      <DashboardEffects />
+      <DashboardLayout scooter={scooter} width={frame.width} height={frame.height} />
+    </View>
+  );
+}
+
+function DashboardLayout({ scooter, width, height }: DashboardLayoutProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const header = <DashboardHeader nickname={scooter.nickname} />;
   const gauge = <SpeedGauge maxSpeedKmh={scooter.maxSpeedRange.max} />;
@@ -31,7 +58,6 @@ export function DashboardScreen({ scooter }: { scooter: Scooter }): ReactElement
   if (width > height) {
     return (
       <Screen isScrollable={false} isFullWidth>
-        <DashboardEffects />
         <View style={styles.columns}>
           <View style={styles.column}>
             {header}
@@ -53,7 +79,6 @@ export function DashboardScreen({ scooter }: { scooter: Scooter }): ReactElement
   const isBannerOnTop = height / fontScale >= MIN_HEIGHT_FOR_TOP_BANNER;
   return (
     <Screen isScrollable={false} footer={<LockButton size="large" />}>
-      <DashboardEffects />
       {header}
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.values}>
         {isBannerOnTop && <DashboardBanner />}
@@ -67,6 +92,7 @@ export function DashboardScreen({ scooter }: { scooter: Scooter }): ReactElement
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1 },
   columns: { flex: 1, flexDirection: 'row', gap: spacing.lg },
   column: { flex: 1, gap: spacing.sm },
   valuesColumn: { paddingTop: spacing.md },

@@ -130,11 +130,9 @@ export class ScooterSession {
   setBluetoothAvailable(isAvailable: boolean): void {
     if (isAvailable === this.isBluetoothAvailable) return;
     this.isBluetoothAvailable = isAvailable;
-    if (isAvailable) {
-      if (this.isResumable()) this.reconnect();
-    } else if (this.store.getState().connection.status !== 'disconnected') {
-      this.connectionManager.disconnect('bluetoothUnavailable');
-    }
+    if (!this.isResumable()) return;
+    if (isAvailable) this.reconnect();
+    else this.connectionManager.disconnect('bluetoothUnavailable');
   }
 
   dispose(): void {
