@@ -61,12 +61,14 @@ function DashboardLayout({ scooter, width, height }: DashboardLayoutProps): Reac
         <View style={styles.columns}>
           <View style={styles.column}>
             {header}
-            {gauge}
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.values}>
+              {gauge}
+              <DashboardBanner />
+            </ScrollView>
           </View>
           <View style={[styles.column, styles.valuesColumn]}>
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.values}>
               {battery}
-              <DashboardBanner />
               <TelemetryTiles />
             </ScrollView>
             <LockButton size="regular" />

@@ -13,7 +13,7 @@ import { spacing } from '../../theme';
 
 const MIN_LIVE_HEIGHT = 144;
 /** Without live values, the banner that explains why needs the space more. */
-const MIN_STALE_HEIGHT = 100;
+const MIN_STALE_HEIGHT = 106;
 const MAX_ZOOM = 1.5;
 
 /** Fills the space that the rest of the Dashboard leaves. */

@@ -13,6 +13,7 @@ import { Text } from '../ui';
 const { fontSize, lineHeight } = typography.hero;
 /** Slightly above the centre, so that the value and its unit together look centred. */
 const TOP_OFFSET = GAUGE_CENTER - 0.6 * lineHeight;
+const MIN_ZOOM_FOR_REGULAR_UNIT = 0.5;
 
 /** `zoom` is the gauge's rendered size divided by the size of its view box. */
 export function SpeedReadout({ zoom }: { zoom: number }): ReactElement {
@@ -37,7 +38,11 @@ export function SpeedReadout({ zoom }: { zoom: number }): ReactElement {
       >
         {speed?.value ?? '–'}
       </Text>
-      <Text color={isLive ? 'foregroundSecondary' : 'foregroundMuted'} allowFontScaling={false}>
+      <Text
+        variant={zoom < MIN_ZOOM_FOR_REGULAR_UNIT ? 'caption' : 'body'}
+        color={isLive ? 'foregroundSecondary' : 'foregroundMuted'}
+        allowFontScaling={false}
+      >
         {(speed ?? formatSpeed(0)).unit}
       </Text>
     </View>

@@ -22,8 +22,7 @@ export const connection: Translations['connection'] = {
     },
     pairingDeclined: {
       title: 'Kopplung abgelehnt',
-      message:
-        'Versuche es erneut und wähle „Koppeln“. Fragt dein Handy nicht, entferne den Roller aus den Bluetooth-Einstellungen.',
+      message: 'Wähle „Koppeln“ oder lösche erst die alte Kopplung.',
     },
     pairingTimeout: {
       title: 'Die Kopplung dauerte zu lange',
@@ -40,7 +39,7 @@ export const connection: Translations['connection'] = {
   },
   actionErrors: {
     moving: 'Halte den Roller zuerst an.',
-    noReply: 'Der Roller hat nicht geantwortet. Prüfe ihn und versuche es erneut.',
+    noReply: 'Der Roller antwortet nicht. Versuche es erneut.',
     notConnected: 'Der Roller ist nicht verbunden. Schalte ihn ein und bleib in der Nähe.',
     unsupported: 'Dieser Roller unterstützt das nicht.',
     outOfRange: 'Der Roller erlaubt diesen Wert nicht.',
@@ -49,10 +48,10 @@ export const connection: Translations['connection'] = {
     refused: 'Das hat nicht geklappt. Bitte versuche es erneut.',
   },
   recoveredCode: {
-    new: { title: 'Dein neuer Code gilt', message: 'Der Roller hat die Änderung erhalten.' },
+    new: { title: 'Dein neuer Code gilt', message: 'Die Änderung kam an.' },
     old: {
       title: 'Dein alter Code gilt weiter',
-      message: 'Die Änderung kam nicht beim Roller an.',
+      message: 'Die Änderung kam nicht an.',
     },
   },
 };
