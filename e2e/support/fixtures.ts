@@ -3,6 +3,7 @@ import path from 'node:path';
 import { test as baseTest, type CDPSession, expect } from '@playwright/test';
 
 import { AppDriver } from './AppDriver';
+import { findInaccessibleControls } from './findInaccessibleControls';
 import { waitForStableDom } from './waitForStableDom';
 import { de } from '../../src/i18n/locales/de';
 import { en, type Translations } from '../../src/i18n/locales/en';
@@ -21,7 +22,7 @@ interface Fixtures {
   devTools: CDPSession;
   /** The app's text in the project's language. */
   translations: Translations;
-  /** Writes `screenshots/<test file>/<stateName>.<variant>.png` for each variant. */
+  /** Writes `screenshots/<test file>/<stateName>.<variant>.png` for each variant, and checks the controls. */
   saveScreenshot(stateName: string): Promise<void>;
   /** Console and page errors fail the test unless they match a pattern that it adds here. */
   expectedErrors: RegExp[];
@@ -52,6 +53,7 @@ export const test = baseTest.extend<PhoneOptions & Fixtures>({
         await waitForStableDom(page);
         await page.screenshot({ path: path.join(outputDirectory, `${stateName}.${variant}.png`) });
       }
+      expect.soft(await findInaccessibleControls(page), `controls of ${stateName}`).toEqual([]);
     });
   },
 
