@@ -8,10 +8,15 @@ interface ScanLayoutProps {
   /** The start route has a large title and leads to My Scooters; otherwise the header leads back. */
   isStartRoute: boolean;
   footer?: ReactNode;
+  notice?: ReactNode;
   children: ReactNode;
 }
 
-export function ScanLayout({ isStartRoute, footer, children }: ScanLayoutProps): ReactElement {
+export function ScanLayout({
+  isStartRoute,
+  children,
+  ...screenProps
+}: ScanLayoutProps): ReactElement {
   const { scan, myScooters } = useTranslations();
 
   return (
@@ -27,7 +32,7 @@ export function ScanLayout({ isStartRoute, footer, children }: ScanLayoutProps):
           />
         )
       }
-      footer={footer}
+      {...screenProps}
     >
       {children}
     </Screen>

@@ -57,7 +57,7 @@ export function ScanningView(props: ScanningViewProps): ReactElement {
   return (
     <ScanLayout
       isStartRoute={props.isStartRoute}
-      footer={
+      notice={
         failure && (
           <Banner
             isAnnounced

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from './Button';
 import { Card } from './Card';
@@ -36,6 +36,7 @@ export function Banner({
   isAnnounced = false,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { foreground, tint, outline } = toneTokens[tone];
   useAnnouncement(isAnnounced ? title : null);
 
@@ -44,7 +45,7 @@ export function Banner({
       onPress={onPress}
       style={[styles.banner, { backgroundColor: colors[tint], borderColor: colors[outline] }]}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>
         <Icon name={icon} size={22} color={foreground} />
         <View accessible={!onPress} role={onPress ? undefined : 'alert'} style={styles.texts}>
           <Text variant="bodyStrong">{title}</Text>
@@ -73,7 +74,7 @@ const styles = StyleSheet.create({
   },
   content: {
     flexGrow: 1,
-    flexBasis: MIN_CONTENT_WIDTH,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

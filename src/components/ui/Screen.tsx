@@ -19,6 +19,8 @@ const MIN_HEIGHT_FOR_PINNED_FOOTER = 440;
 interface ScreenProps extends Partial<ScreenHeaderProps> {
   /** The primary action, pinned at the bottom and above the keyboard. */
   footer?: ReactNode;
+  /** A banner that stays visible at the bottom, however small the window is. */
+  notice?: ReactNode;
   /** Set to false when the content is a virtualised list or fills the screen exactly. */
   isScrollable?: boolean;
   /** Lifts the maximum content width, for a screen with its own landscape layout. */
@@ -30,6 +32,7 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
 export function Screen({
   title,
   footer,
+  notice,
   isScrollable = true,
   isFullWidth = false,
   children,
@@ -81,6 +84,9 @@ export function Screen({
       {isFooterPinned && (
         <View style={[columnStyle, styles.pinnedFooter, { paddingBottom }]}>{footer}</View>
       )}
+      {notice ? (
+        <View style={[columnStyle, styles.pinnedFooter, { paddingBottom }]}>{notice}</View>
+      ) : null}
     </KeyboardAvoidingView>
   );
 }
