@@ -185,3 +185,15 @@ describe('disturbances', () => {
     );
   });
 });
+
+test('ignores the distance over which the battery still reads 100 %', () => {
+  const levelsPct = [...Array(15).fill(100), 99, 98, 97, 96, 95, 94];
+
+  const state = levelsPct.reduce(
+    (previous, batteryPct, index) =>
+      updateRange(previous, { ts: index * 20_000, batteryPct, distanceM: 100 }),
+    INITIAL_RANGE_STATE,
+  );
+
+  expect(state.kmPerPct).toBeCloseTo(0.1);
+});

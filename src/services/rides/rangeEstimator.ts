@@ -124,6 +124,9 @@ function addSegment(state: RangeState, segment: Segment): RangeState {
   const stepPct = Math.abs(levelPct - (state.currentRide.lastLevelPct ?? levelPct));
   if (stepPct > MAX_LEVEL_STEP_PCT + state.sagPct) return restartFit(state);
 
+  // A full battery reads 100 for a while, which hides the consumption of that distance.
+  if (levelPct === 100) return state;
+
   const ride = { ...updatePlateau(state, levelPct), lastLevelPct: levelPct };
   if (ride.distanceKm >= ride.plateauEndKm) return { ...state, currentRide: ride };
 
