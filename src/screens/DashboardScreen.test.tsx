@@ -78,7 +78,7 @@ describe('values', () => {
 describe('rendering', () => {
   test.each([
     [{}, []],
-    [{ boardTempC: 50 }, ['Controller', '50.0', '°C']],
+    [{ boardTempC: 50 }, ['50.0']],
     [{ speedKmh: 15.2, powerW: 0 }, ['15.2', 'km/h']],
   ])('a frame with changes %j re-renders only %j', async (changes, expectedTexts) => {
     const renderText = jest.spyOn(textModule, 'Text');

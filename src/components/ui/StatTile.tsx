@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from './Card';
@@ -22,6 +22,51 @@ const VARIANT_TOKENS: Record<StatTileVariant, Record<'fill' | 'value' | 'label',
   muted: { fill: 'surface', value: 'foregroundMuted', label: 'foregroundMuted' },
   alert: { fill: 'dangerFill', value: 'foregroundOnFill', label: 'foregroundOnFill' },
 };
+
+interface TileLabelProps {
+  icon: IconName;
+  label: string;
+  color: ColorToken;
+  isCompact: boolean;
+}
+
+// A live value changes twice a second, while its label and its unit stay the same.
+const TileLabel = memo(function TileLabel({
+  icon,
+  label,
+  color,
+  isCompact,
+}: TileLabelProps): ReactElement {
+  return (
+    <View style={styles.labelRow}>
+      <Icon name={icon} size={isCompact ? 12 : 14} color={color} />
+      <Text
+        variant="caption"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={LARGE_FONT_SCALE}
+        style={[styles.label, isCompact && styles.compactLabel]}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+});
+
+const TileUnit = memo(function TileUnit({
+  unit,
+  color,
+}: {
+  unit: string;
+  color: ColorToken;
+}): ReactElement {
+  return (
+    <Text variant="caption" color={color} maxFontSizeMultiplier={LARGE_FONT_SCALE}>
+      {unit}
+    </Text>
+  );
+});
 
 interface StatTileProps {
   icon: IconName;
@@ -64,23 +109,12 @@ export function StatTile({
       onLayout={(event) => setWidth(Math.max(MIN_WIDTH, event.nativeEvent.layout.width))}
       style={[styles.tile, { backgroundColor: colors[tokens.fill], paddingHorizontal }]}
     >
-      <View style={styles.labelRow}>
-        <Icon
-          name={variant === 'alert' ? 'warning' : icon}
-          size={isCompact ? 12 : 14}
-          color={tokens.label}
-        />
-        <Text
-          variant="caption"
-          color={tokens.label}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={LARGE_FONT_SCALE}
-          style={[styles.label, isCompact && styles.compactLabel]}
-        >
-          {label}
-        </Text>
-      </View>
+      <TileLabel
+        icon={variant === 'alert' ? 'warning' : icon}
+        label={label}
+        color={tokens.label}
+        isCompact={isCompact}
+      />
       <View style={styles.valueRow}>
         <Text
           variant="title"
@@ -91,9 +125,7 @@ export function StatTile({
         >
           {value}
         </Text>
-        <Text variant="caption" color={tokens.label} maxFontSizeMultiplier={LARGE_FONT_SCALE}>
-          {unit}
-        </Text>
+        <TileUnit unit={unit} color={tokens.label} />
       </View>
     </Card>
   );
