@@ -27,7 +27,7 @@ export function DashboardBanner(): ReactElement | null {
         tone={recoveredCode === 'new' ? 'success' : 'warning'}
         icon="key-outline"
         {...connection.recoveredCode[recoveredCode]}
-        action={{ label: common.close, onPress: () => session?.dismissRecoveredCode() }}
+        action={{ label: common.ok, onPress: () => session?.dismissRecoveredCode() }}
       />
     );
   }

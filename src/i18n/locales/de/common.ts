@@ -7,6 +7,7 @@ export const common: Translations['common'] = {
   dismiss: 'Ausblenden',
   dismissHint: 'Kehrt zur Ansicht dahinter zurück',
   done: 'Fertig',
+  ok: 'OK',
   retry: 'Erneut versuchen',
   save: 'Speichern',
   loading: 'Wird geladen …',

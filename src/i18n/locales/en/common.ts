@@ -5,6 +5,7 @@ export const common = {
   dismiss: 'Dismiss',
   dismissHint: 'Returns to the screen behind',
   done: 'Done',
+  ok: 'OK',
   retry: 'Retry',
   save: 'Save',
   loading: 'Loading…',
