@@ -20,7 +20,9 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  maxWorkers: '100%',
+  // With a cold cache, the first test that renders the app also compiles it.
+  testTimeout: 300_000,
   projects: [
     createProject('ios', ['**/*.test.{ts,tsx}']),
     // Platform-independent tests run once, in the iOS project.
