@@ -30,6 +30,19 @@ test.describe('saved scooters', () => {
     await saveScreenshot('forget');
   });
 
+  test('forget with a corrupt ride database', async ({
+    app,
+    page,
+    translations: { myScooters },
+    saveScreenshot,
+  }) => {
+    await page.evaluate(() => simulator.services.rideDatabase.setFaults({ isCorrupt: true }));
+    await app.pressButton(`${myScooters.forget}, ${COMMUTER.nickname}`);
+    await app.pressButton(myScooters.confirmForget);
+    await app.waitForText(myScooters.resetRidesMessage);
+    await saveScreenshot('reset-rides');
+  });
+
   test('rename', async ({ app, page, translations: { myScooters, common }, saveScreenshot }) => {
     await app.pressButton(`${myScooters.rename}, ${COMMUTER.nickname}`);
     await app.waitForText(myScooters.renameTitle);

@@ -107,6 +107,17 @@ test('shows that the change is unconfirmed until the scooter reconnects', async 
   expect(screen.getByText('Checking which code applies')).toBeOnTheScreen();
 });
 
+test('offers Retry when reconnection stops during an unconfirmed change', async () => {
+  const { scooter } = await renderChangeCode();
+  scooter.faults.loseNextReply('setCode');
+  scooter.faults.isRefusingConnections = true;
+
+  await submitCodeChange(CURRENT_CODE, NEW_CODE);
+  await advanceAppTime(130_000);
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
 test('shows a message when the new code cannot be stored', async () => {
   const { services } = await renderChangeCode();
   services.secureStorage.setWriteFailure(true);

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { renderCodeEntry, renderConnectedApp, restartApp } from '../../test/renderApp';
 import { advanceAppTime, pressButton, submitAccessCode } from '../../test/userActions';
@@ -48,6 +48,18 @@ test('opens when the scooter rejects the saved code', async () => {
   await restartApp(services);
 
   expect(screen.getByText(/saved code no longer works/)).toBeOnTheScreen();
+});
+
+test('closes an open sheet when the scooter rejects the saved code', async () => {
+  const { scooter } = await renderConnectedApp({}, '/my-scooters');
+  await pressButton(/^Forget,/);
+  await screen.findByText('Forget scooter');
+  scooter.update({ code: '654321' });
+
+  await act(() => scooter.dropConnection());
+  await advanceAppTime(3000);
+
+  expect(await screen.findByText('Enter your code')).toBeOnTheScreen();
 });
 
 test('explains the options for a forgotten code', async () => {

@@ -180,3 +180,13 @@ test('reconnects through the Retry button after reconnection has stopped', async
 
   expect(screen.getByText('Connected')).toBeOnTheScreen();
 });
+
+test('reports Bluetooth off after reconnection has stopped', async () => {
+  const { scooter, services } = await renderConnectedApp();
+  await act(() => scooter.powerOff());
+  await advanceAppTime(130_000);
+
+  await act(() => services.bluetoothAdapter.setStatus('poweredOff'));
+
+  expect(screen.getByText('Bluetooth is off.')).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import {
   createPreparedServices,
@@ -201,6 +202,17 @@ describe('saved code', () => {
     await pressButton('Show saved code');
 
     expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  test('is masked in the app switcher', async () => {
+    await renderSettings();
+    await pressButton('Show saved code');
+    await screen.findByText('024680');
+    const [, handleAppStateChange] = jest.mocked(AppState.addEventListener).mock.lastCall;
+
+    await act(() => handleAppStateChange('inactive'));
+
+    expect(screen.queryByText('024680')).not.toBeOnTheScreen();
   });
 
   test('disappears when the app enters the background', async () => {

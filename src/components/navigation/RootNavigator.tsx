@@ -1,4 +1,3 @@
-import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { router, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -11,7 +10,6 @@ import { selectIsPermissionMissing } from '../../stores/bluetoothStore';
 
 /** Declares who may open each route. The guards also apply to deep links. */
 export function RootNavigator(): ReactElement {
-  const { dismissAll: dismissSheets } = useBottomSheetModal();
   const scooter = useActiveScooter();
   const hasPermission = !useStore(useStores().bluetoothStore, selectIsPermissionMissing);
   const isCodeRequired = useSessionState((state) => state.connection.status === 'codeRequired');
@@ -19,10 +17,8 @@ export function RootNavigator(): ReactElement {
 
   useStorageFailureToast();
   useEffect(() => {
-    if (!isCodeRequired) return;
-    dismissSheets();
-    router.navigate('/code-entry');
-  }, [isCodeRequired, dismissSheets]);
+    if (isCodeRequired) router.navigate('/code-entry');
+  }, [isCodeRequired]);
   // Recovery from a render error mounts the navigator at the start route.
   useEffect(() => {
     if (isUpdatingFirmware) router.navigate('/firmware');

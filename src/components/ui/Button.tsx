@@ -78,6 +78,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    minWidth: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,6 +5,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { NavigationContext } from 'expo-router/react-navigation';
 import {
   createContext,
   type ReactElement,
@@ -52,8 +53,11 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>): Re
   const isClosingRef = useRef(false);
   const [isOpening, setIsOpening] = useState(true);
   const setOpenSheetCount = use(SheetCountContext);
+  const navigation = use(NavigationContext);
 
   useAnnouncement(title);
+  // The portal is above the navigator, so the sheet would cover a screen that opens by itself.
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
   useEffect(() => {
     setOpenSheetCount?.((count) => count + 1);
     return () => setOpenSheetCount?.((count) => count - 1);
